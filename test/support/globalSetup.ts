@@ -1,0 +1,5 @@
+import { buildEngine } from '../../dev/engine/buildEngine';
+
+export default async function setUpGlobally() {
+  buildEngine();
+}
