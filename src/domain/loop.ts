@@ -1,0 +1,70 @@
+import { updateAt } from './arrays';
+import type { AudioFile } from './audioFile';
+import { convertTicksToSeconds, getBarStartTick, getMeter } from './musicalTime';
+import type { Loop, LoopTrack, Project } from './project';
+import type { FinishedLoopTake, FinishedOverdub } from './take';
+
+export function getLoopId(loop: Loop): string {
+  return loop.layers[0].audioFile.id;
+}
+
+/** Identifies the mix of a loop's layers at its tempo. An unstretched take is its own mix. */
+export function getLoopAudioId(loop: Pick<Loop, 'layers' | 'bpm'>): string {
+  return loop.layers
+    .map(({ audioFile, bpm }) =>
+      bpm === loop.bpm ? audioFile.id : `${audioFile.id}*${bpm / loop.bpm}`,
+    )
+    .join('+');
+}
+
+/** Converts a frame of the take's own file to its time in the mix that plays. */
+export function convertTakeSampleToSeconds(loop: Loop, sample: number): number {
+  const [take] = loop.layers;
+  return (sample / take.audioFile.sampleRate) * (take.bpm / loop.bpm);
+}
+
+export function updateTrack(
+  project: Project,
+  trackIndex: number,
+  changes: Partial<LoopTrack>,
+): Project {
+  const tracks = updateAt(project.tracks, trackIndex, (track) => ({ ...track, ...changes }));
+  return { ...project, tracks };
+}
+
+/** The first loop also sets the base cycle and makes the bar in which it began 1:1. */
+export function addLoopTake(
+  project: Project,
+  take: FinishedLoopTake,
+  audioFile: AudioFile,
+): Project {
+  const periodFrames = convertTicksToSeconds(take.lengthTicks, take.bpm) * take.sampleRate;
+  const loop: Loop = {
+    layers: [{ audioFile, bpm: take.bpm }],
+    bpm: take.bpm,
+    startTick: take.startTick,
+    lengthTicks: take.lengthTicks,
+    trimStartSample: 0,
+    trimEndSample: Math.min(Math.round(periodFrames), take.frameCount),
+    anchorTick: take.startTick,
+    periodTicks: take.lengthTicks,
+  };
+  const nextProject = updateTrack(project, take.trackIndex, { loop, isMuted: false });
+  if (project.baseTrackIndex !== null) return nextProject;
+
+  const { ticksPerBar } = getMeter(project.timeSignature);
+  return {
+    ...nextProject,
+    baseTrackIndex: take.trackIndex,
+    originTick: getBarStartTick(take.startTick, project.originTick, ticksPerBar),
+  };
+}
+
+/** Returns `project` unchanged when the track no longer holds the overdubbed loop. */
+export function addOverdub(project: Project, take: FinishedOverdub, audioFile: AudioFile): Project {
+  const { loop } = project.tracks[take.trackIndex];
+  if (!loop || getLoopId(loop) !== take.loopId) return project;
+
+  const layers = [...loop.layers, { audioFile, bpm: take.bpm }];
+  return updateTrack(project, take.trackIndex, { loop: { ...loop, layers } });
+}

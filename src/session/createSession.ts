@@ -1,0 +1,30 @@
+import type { Services } from '../services';
+import { createDevice } from './device/createDevice';
+import { createHistory } from './history';
+import { createSessionCore } from './sessionCore';
+import { createTakes } from './takes';
+
+export type Session = ReturnType<typeof createSession>;
+
+/** Builds the app's state and behavior, without React. The caller polls `engine` for events. */
+export function createSession(services: Services) {
+  const closeController = new AbortController();
+  const core = createSessionCore(services, closeController.signal);
+  const device = createDevice(core);
+  const takes = createTakes(core, device);
+  const history = createHistory(core, takes);
+
+  return {
+    ...core,
+    device,
+    takes,
+    history,
+    /** Rejects when the app cannot run; it may then be called again. */
+    async start(): Promise<void> {
+      await device.startDevice();
+    },
+    close(): void {
+      closeController.abort();
+    },
+  };
+}

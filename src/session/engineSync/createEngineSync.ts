@@ -1,0 +1,121 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { EngineError, type AudioEngine, type Command } from '../../../modules/audio-engine/src';
+import type { Project } from '../../domain/project';
+import type { ProjectStore } from '../projectStore';
+import type { ProgressContext } from '../prompts';
+import type { AudioCache } from './audioCache';
+import { getAudioRequests } from './audioRequests';
+import { getPlayableProject } from './playableProject';
+import { getSetupEntries, type SetupEntry } from './setupCommands';
+
+export type EngineSync = {
+  /** The open project without the loops and sources whose audio is not loaded. */
+  getPlayingProject(): Project;
+  /** Resolves when no audio of the open project is loading. */
+  waitUntilLoaded(): Promise<void>;
+  /**
+   * Loads the audio of `project`, which need not be the open one, and keeps it loaded while `action`
+   * runs. Audio that fails to load has the status "failed". Rejects with the code "cancelled" when
+   * `context.signal` aborts first.
+   */
+  runWithAudio<Result>(
+    project: Project,
+    context: ProgressContext,
+    action: () => Result | Promise<Result>,
+  ): Promise<Result>;
+  /** Sends `command` at the start of the batch that the project edit in `action` causes. */
+  runWithLeadingCommand(command: Command, action: () => void): void;
+};
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => {
+    const rejectAsCancelled = (): void =>
+      reject(new EngineError('cancelled', 'Loading the project audio was cancelled'));
+    if (signal.aborted) rejectAsCancelled();
+    else signal.addEventListener('abort', rejectAsCancelled);
+  });
+}
+
+/** Keeps the engine equal to the open project by sending what differs after each change. */
+export function createEngineSync(
+  engine: AudioEngine,
+  projectStore: ProjectStore,
+  audioCache: AudioCache,
+): EngineSync {
+  const retainedProjects: Project[] = [];
+  let playingProject: Project | null = null;
+  let sentEntries: SetupEntry[] = [];
+  let leadingCommands: Command[] = [];
+
+  function sendChanges(): void {
+    const project = projectStore.getProject();
+    playingProject = getPlayableProject(project, playingProject, audioCache.getState());
+    const entries = getSetupEntries(playingProject);
+    const commands = entries
+      .filter((entry, index) => !shallow(entry.inputs, sentEntries[index]?.inputs))
+      .map((entry) => entry.createCommand());
+    sentEntries = entries;
+    if (commands.length > 0) engine.sendBatch([...leadingCommands.splice(0), ...commands]);
+  }
+
+  function unloadUnusedAudio(): void {
+    const projects = [projectStore.getProject(), playingProject ?? [], retainedProjects].flat();
+    audioCache.retainOnly(new Set(projects.flatMap(getAudioRequests).map((item) => item.audioId)));
+  }
+
+  function synchronize(): void {
+    for (const request of getAudioRequests(projectStore.getProject())) {
+      if (!audioCache.getState()[request.audioId]) {
+        void audioCache.requestAudio(request).then(synchronize);
+      }
+    }
+    sendChanges();
+    unloadUnusedAudio();
+  }
+
+  async function loadProjectAudio(project: Project, onProgress?: (value: number) => void) {
+    const requests = getAudioRequests(project);
+    const progresses = requests.map(() => 0);
+    function reportProgress(index: number, progress: number): void {
+      progresses[index] = progress;
+      onProgress?.(progresses.reduce((sum, value) => sum + value) / progresses.length);
+    }
+    await Promise.all(
+      requests.map(async (request, index) => {
+        await audioCache.requestAudio(request, (progress) => reportProgress(index, progress));
+        reportProgress(index, 1);
+        synchronize();
+      }),
+    );
+  }
+
+  projectStore.subscribe(synchronize);
+  engine.addListener('sampleRateChanged', () => {
+    audioCache.retainOnly(new Set());
+    playingProject = null;
+    sentEntries = [];
+    synchronize();
+  });
+  synchronize();
+
+  return {
+    getPlayingProject: () => playingProject ?? projectStore.getProject(),
+    waitUntilLoaded: () => loadProjectAudio(projectStore.getProject()),
+    async runWithAudio(project, { signal, onProgress }, action) {
+      retainedProjects.push(project);
+      try {
+        await Promise.race([loadProjectAudio(project, onProgress), rejectOnAbort(signal)]);
+        return await action();
+      } finally {
+        retainedProjects.splice(retainedProjects.indexOf(project), 1);
+        unloadUnusedAudio();
+      }
+    },
+    runWithLeadingCommand(command, action) {
+      leadingCommands = [command];
+      action();
+      leadingCommands = [];
+    },
+  };
+}
