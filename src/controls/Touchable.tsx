@@ -118,10 +118,13 @@ function TouchableView(props: TouchableViewProps): ReactElement {
     else actions.find((action) => action.label === actionName)?.onActivate();
   }
 
-  // A click without coordinates comes from a hardware keyboard; the gesture handles the others.
-  function handleClick({ nativeEvent }: NativeSyntheticEvent<object>): void {
-    if (!('clientX' in nativeEvent)) onPress();
-  }
+  // Android reports the Enter key as a click without coordinates. `ViewProps` omits `onClick`.
+  const keyboardProps = {
+    tabIndex: isFocusable ? (0 as const) : (-1 as const),
+    onClick({ nativeEvent }: NativeSyntheticEvent<object>): void {
+      if (!('clientX' in nativeEvent)) onPress();
+    },
+  };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -137,8 +140,7 @@ function TouchableView(props: TouchableViewProps): ReactElement {
         ]}
         onAccessibilityAction={handleAction}
         onAccessibilityTap={onPress}
-        onClick={handleClick}
-        tabIndex={isFocusable ? 0 : -1}
+        {...keyboardProps}
         {...viewProps}
       />
     </GestureDetector>
