@@ -68,3 +68,21 @@ export function addOverdub(project: Project, take: FinishedOverdub, audioFile: A
   const layers = [...loop.layers, { audioFile, bpm: take.bpm }];
   return updateTrack(project, take.trackIndex, { loop: { ...loop, layers } });
 }
+
+export function hasLoops(project: Project): boolean {
+  return project.tracks.some((track) => track.loop !== null);
+}
+
+/** The period of the first loop. Null without loops, or when it is trimmed to less than a beat. */
+export function getBaseCycleTicks(project: Project): number | null {
+  const loop = project.baseTrackIndex === null ? null : project.tracks[project.baseTrackIndex].loop;
+  const isUsable = loop && loop.periodTicks >= getMeter(project.timeSignature).ticksPerBeat;
+  return isUsable ? loop.periodTicks : null;
+}
+
+/** The length of a captured loop or a pad pattern: LENGTH, the base cycle or `defaultBarCount`. */
+export function getCycleTicks(project: Project, defaultBarCount: number): number {
+  const { ticksPerBar } = getMeter(project.timeSignature);
+  if (project.recordLengthBars !== null) return project.recordLengthBars * ticksPerBar;
+  return getBaseCycleTicks(project) ?? defaultBarCount * ticksPerBar;
+}

@@ -1,6 +1,8 @@
 import type { Services } from '../services';
 import { createDevice } from './device/createDevice';
 import { createHistory } from './history';
+import { createTempo } from './looper/tempo';
+import { createTransport } from './looper/transport';
 import { createSessionCore } from './sessionCore';
 import { createTakes } from './takes';
 
@@ -12,12 +14,16 @@ export function createSession(services: Services) {
   const core = createSessionCore(services, closeController.signal);
   const device = createDevice(core);
   const takes = createTakes(core, device);
+  const transport = createTransport(core);
+  const tempo = createTempo(core, takes);
   const history = createHistory(core, takes);
 
   return {
     ...core,
     device,
     takes,
+    transport,
+    tempo,
     history,
     /** Rejects when the app cannot run; it may then be called again. */
     async start(): Promise<void> {

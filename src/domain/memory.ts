@@ -1,0 +1,27 @@
+import { getLoadedByteCount } from './audioFile';
+import { MAX_LOADED_AUDIO_BYTES } from './limits';
+import type { Loop, Project } from './project';
+
+/** A loop is in memory as one mix, as long as its longest layer and as wide as its widest. */
+export function getLoadedLoopByteCount({ layers, bpm }: Loop): number {
+  return getLoadedByteCount({
+    sampleRate: layers[0].audioFile.sampleRate,
+    channelCount: Math.max(...layers.map(({ audioFile }) => audioFile.channelCount)),
+    frameCount: Math.ceil(
+      Math.max(...layers.map((layer) => (layer.audioFile.frameCount * layer.bpm) / bpm)),
+    ),
+  });
+}
+
+export function getLoadedProjectByteCount({ tracks, sources }: Project): number {
+  const byteCounts = [
+    ...tracks.map(({ loop }) => (loop ? getLoadedLoopByteCount(loop) : 0)),
+    ...sources.map(({ audioFile }) => getLoadedByteCount(audioFile)),
+  ];
+  return byteCounts.reduce((sum, byteCount) => sum + byteCount);
+}
+
+/** How much more audio the project may load. */
+export function getAvailableByteCount(project: Project): number {
+  return Math.max(0, MAX_LOADED_AUDIO_BYTES - getLoadedProjectByteCount(project));
+}

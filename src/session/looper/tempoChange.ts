@@ -1,0 +1,78 @@
+import { EngineError } from '../../../modules/audio-engine/src';
+import { MAX_LOADED_AUDIO_BYTES } from '../../domain/limits';
+import { getLoopAudioId } from '../../domain/loop';
+import { getLoadedProjectByteCount } from '../../domain/memory';
+import type { Project, ProjectEdit } from '../../domain/project';
+import { setBpm, stretchLoops } from '../../domain/tempo';
+import type { SessionCore } from '../sessionCore';
+
+/** A loop whose audio is already missing does not prevent the stretch of the others. */
+function hasStretchFailed({ audioCache }: SessionCore, original: Project, stretched: Project) {
+  const hasFailed = (project: Project, trackIndex: number): boolean => {
+    const { loop } = project.tracks[trackIndex];
+    return loop !== null && audioCache.getState()[getLoopAudioId(loop)] === 'failed';
+  };
+  return original.tracks.some(
+    (_, trackIndex) => hasFailed(stretched, trackIndex) && !hasFailed(original, trackIndex),
+  );
+}
+
+/** Computes the stretched audio while the loops play, then calls `applyEdit`. */
+async function stretchWithProgress(
+  core: SessionCore,
+  bpm: number,
+  applyEdit: (edit: ProjectEdit) => void,
+): Promise<void> {
+  const { projectStore, prompts, engineSync, services } = core;
+  const original = projectStore.getProject();
+  const stretched = stretchLoops(original, bpm);
+  if (getLoadedProjectByteCount(stretched) > MAX_LOADED_AUDIO_BYTES) {
+    return prompts.showMessage({
+      title: 'The loops would be too long',
+      message: `At ${bpm.toFixed(1)} BPM this project would hold more than 768 MB of audio. Clear a loop or choose a faster tempo.`,
+    });
+  }
+
+  const prompt = {
+    caption: 'TEMPO',
+    title: `Stretching to ${bpm.toFixed(1)} BPM`,
+    message: 'The loops keep playing, and change together when they are ready.',
+  };
+  try {
+    await prompts.runWithProgress(prompt, (context) =>
+      engineSync.runWithAudio(stretched, context, () => {
+        if (hasStretchFailed(core, original, stretched)) {
+          services.showToast('The loops could not be stretched. The tempo is unchanged.', 'error');
+        } else {
+          applyEdit((project) => stretchLoops(project, bpm));
+        }
+      }),
+    );
+  } catch (error) {
+    if (!(error instanceof EngineError && error.code === 'cancelled')) throw error;
+  }
+}
+
+/** Asks what happens to the loops at `bpm`, and applies the answer as one undo step. */
+export async function changeTempoWithLoops(core: SessionCore, bpm: number): Promise<void> {
+  const { projectStore, prompts } = core;
+  const { id: projectId, bpm: currentBpm } = projectStore.getProject();
+  const isSameProject = (): boolean => projectStore.getProject().id === projectId;
+
+  function applyEdit(edit: ProjectEdit): void {
+    if (isSameProject()) projectStore.applyEdit(edit);
+  }
+
+  const choice = await prompts.askChoice<'stretch' | 'keep'>({
+    caption: 'TEMPO',
+    title: `${currentBpm.toFixed(1)} to ${bpm.toFixed(1)} BPM`,
+    message:
+      'Stretch the loops to the new tempo at the same pitch, or keep their audio and change only the click.',
+    choices: [
+      { label: 'STRETCH LOOPS', value: 'stretch', isPrimary: true },
+      { label: 'KEEP AUDIO', value: 'keep' },
+    ],
+  });
+  if (choice === 'keep') applyEdit((project) => setBpm(project, bpm));
+  if (choice === 'stretch' && isSameProject()) await stretchWithProgress(core, bpm, applyEdit);
+}
