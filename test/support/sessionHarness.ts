@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
 
+import { createNodeAudioDecoder } from '../../dev/stand-ins/nodeAudioDecoder';
 import { createNodeFileSystem } from '../../dev/stand-ins/nodeFileSystem';
 import { createSimulatedSystem } from '../../dev/stand-ins/simulatedSystem';
 import { createSession } from '../../src/session/createSession';
@@ -18,6 +19,7 @@ function createTestServices(hardware, system, log) {
   const fileSystem = createNodeFileSystem(hardware.directories);
   return {
     engineBinding: hardware.binding,
+    audioDecoder: createNodeAudioDecoder(hardware.directories, { isBlocking: true }),
     fileSystem: {
       ...fileSystem,
       getFreeByteCount: async () =>
