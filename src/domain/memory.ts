@@ -1,12 +1,14 @@
 import { getLoadedByteCount } from './audioFile';
 import { MAX_LOADED_AUDIO_BYTES } from './limits';
+import { getLoopChannelCount } from './loop';
 import type { Loop, Project } from './project';
 
 /** A loop is in memory as one mix, as long as its longest layer and as wide as its widest. */
-export function getLoadedLoopByteCount({ layers, bpm }: Loop): number {
+export function getLoadedLoopByteCount(loop: Loop): number {
+  const { layers, bpm } = loop;
   return getLoadedByteCount({
     sampleRate: layers[0].audioFile.sampleRate,
-    channelCount: Math.max(...layers.map(({ audioFile }) => audioFile.channelCount)),
+    channelCount: getLoopChannelCount(loop),
     frameCount: Math.ceil(
       Math.max(...layers.map((layer) => (layer.audioFile.frameCount * layer.bpm) / bpm)),
     ),
