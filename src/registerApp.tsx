@@ -2,9 +2,10 @@ import { registerRootComponent } from 'expo';
 
 import { App } from './App';
 import type { Services } from './services';
-import { createSession } from './session/createSession';
+import { createSession, type Session } from './session/createSession';
 
-export function registerApp(services: Services): void {
+export function registerApp(services: Services): Session {
   const session = createSession(services);
   registerRootComponent(() => <App session={session} />);
+  return session;
 }

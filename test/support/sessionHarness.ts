@@ -5,6 +5,7 @@ import path from 'node:path';
 import { setImmediate as waitForNextTask } from 'node:timers/promises';
 
 import { createNodeAudioDecoder } from '../../dev/stand-ins/nodeAudioDecoder';
+import { limitFreeSpace } from '../../dev/stand-ins/limitFreeSpace';
 import { createNodeFileSystem } from '../../dev/stand-ins/nodeFileSystem';
 import { createSimulatedSystem } from '../../dev/stand-ins/simulatedSystem';
 import { createSession } from '../../src/session/createSession';
@@ -16,15 +17,10 @@ const FRAMES_PER_POLL = 800;
 const MAX_SETTLE_ROUNDS = 100_000;
 
 function createTestServices(hardware, system, log) {
-  const fileSystem = createNodeFileSystem(hardware.directories);
   return {
     engineBinding: hardware.binding,
     audioDecoder: createNodeAudioDecoder(hardware.directories, { isBlocking: true }),
-    fileSystem: {
-      ...fileSystem,
-      getFreeByteCount: async () =>
-        system.getState().freeByteCount ?? fileSystem.getFreeByteCount(),
-    },
+    fileSystem: limitFreeSpace(createNodeFileSystem(hardware.directories), system),
     permissions: system.permissions,
     lifecycle: system.lifecycle,
     createDatabaseAdapter: (options) =>
@@ -46,8 +42,8 @@ function createTestServices(hardware, system, log) {
  * The app without its screens, over the real engine, SQLite and file system. It is not yet started.
  *
  * Takes the options of `createHardware`, `system` (initial state of the simulated system; the
- * microphone is granted by default) and `wrapServices`. To relaunch, call `close` and pass the same
- * `dataDirectory` to a new harness.
+ * microphone is granted by default), `wrapServices` and `onSettleRound`. To relaunch, call `close`
+ * and pass the same `dataDirectory` to a new harness.
  */
 export function createSessionHarness(options = {}) {
   const hardware = createHardware(options);
@@ -72,6 +68,7 @@ export function createSessionHarness(options = {}) {
   /** Runs the engine's threads and the app's promises until neither has work left. */
   async function settle() {
     for (let idleRoundCount = 0; idleRoundCount < 2; idleRoundCount++) {
+      options.onSettleRound?.();
       await waitForNextTask();
       hardware.nativeEngine.waitUntilIdle();
       if (session.engine.pollEvents().length > 0) idleRoundCount = -1;

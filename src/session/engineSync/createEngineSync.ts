@@ -28,7 +28,7 @@ export type EngineSync = {
   runWithLeadingCommand(command: Command, action: () => void): void;
 };
 
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
+export function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_, reject) => {
     const rejectAsCancelled = (): void =>
       reject(new EngineError('cancelled', 'Loading the project audio was cancelled'));

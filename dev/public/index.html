@@ -1,0 +1,82 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <link rel="icon" href="data:," />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        background: #0d0c0b;
+      }
+      body {
+        display: flex;
+        align-items: center;
+        justify-content: center;
+        gap: 40px;
+      }
+      #root {
+        display: flex;
+        position: relative;
+        width: 100%;
+        height: 100%;
+        overflow: hidden;
+        user-select: none;
+      }
+      #stand-ins {
+        color: #c9c1b0;
+        font:
+          14px/1.4 system-ui,
+          sans-serif;
+        color-scheme: dark;
+      }
+      #stand-ins form {
+        display: none;
+        width: 230px;
+        gap: 12px;
+        accent-color: #f2591e;
+      }
+      #stand-ins h2 {
+        margin: 0;
+        color: #f6efdd;
+        font-size: 13px;
+        letter-spacing: 2px;
+      }
+      #stand-ins p {
+        margin: 0;
+        color: #9a9283;
+        font-size: 12px;
+      }
+      #stand-ins select {
+        display: block;
+        width: 100%;
+        margin-top: 4px;
+        padding: 6px;
+        font: inherit;
+      }
+      @media (max-width: 899px) {
+        body {
+          gap: 0;
+        }
+      }
+      @media (min-width: 900px) {
+        #root {
+          width: 393px;
+          max-height: 852px;
+          border-radius: 24px;
+        }
+        #stand-ins form {
+          display: grid;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <aside id="stand-ins"></aside>
+  </body>
+</html>
