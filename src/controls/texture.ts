@@ -1,4 +1,5 @@
 import {
+  ImageFormat,
   PaintStyle,
   Skia,
   StrokeCap,
@@ -11,6 +12,8 @@ import {
 } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 
+const JPEG_QUALITY = 94;
+
 export type Texture = { uri: string };
 
 export type TextureSpec = {
@@ -19,6 +22,8 @@ export type TextureSpec = {
   height: number;
   /** Pixels per point; the screen's by default. */
   scale?: number;
+  /** PNG by default. JPEG is far smaller for an opaque, noisy material. */
+  format?: ImageFormat.PNG | ImageFormat.JPEG;
   draw: (canvas: SkCanvas) => void;
 };
 
@@ -27,7 +32,13 @@ export type TextureSpec = {
  * surface of its own, so any number of controls can show it.
  */
 export function renderTexture(spec: TextureSpec): Texture {
-  const { width, height, scale = Math.max(2, PixelRatio.get()), draw } = spec;
+  const {
+    width,
+    height,
+    scale = Math.max(2, PixelRatio.get()),
+    format = ImageFormat.PNG,
+    draw,
+  } = spec;
   const pixelWidth = Math.max(1, Math.ceil(width * scale));
   const pixelHeight = Math.max(1, Math.ceil(height * scale));
   const surface = Skia.Surface.Make(pixelWidth, pixelHeight);
@@ -38,7 +49,8 @@ export function renderTexture(spec: TextureSpec): Texture {
   canvas.scale(pixelWidth / width, pixelHeight / height);
   draw(canvas);
   const image = surface.makeImageSnapshot();
-  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
+  const mimeType = format === ImageFormat.JPEG ? 'image/jpeg' : 'image/png';
+  const uri = `data:${mimeType};base64,${image.encodeToBase64(format, JPEG_QUALITY)}`;
   image.dispose();
   surface.dispose();
   return { uri };

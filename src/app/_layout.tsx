@@ -1,0 +1,48 @@
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+
+import { FailureScreen } from '../body/FailureScreen';
+import { LaunchScreen } from '../body/LaunchScreen';
+import { Shell } from '../body/Shell';
+import { useLaunch } from '../body/useLaunch';
+import { colors } from '../controls';
+import { useSession } from '../session/react/hooks';
+
+const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.backdrop } };
+
+export default function RootLayout(): ReactElement {
+  const launch = useLaunch();
+  return (
+    <Shell>
+      {launch.status === 'starting' && <LaunchScreen />}
+      {launch.status === 'failed' && (
+        <FailureScreen
+          title="Your projects could not be opened"
+          advice="Nothing has been deleted. If the phone is short of storage, free some, then try again."
+          error={launch.error}
+          onRetry={launch.retry}
+        />
+      )}
+      {launch.status === 'ready' && <Stack screenOptions={SCREEN_OPTIONS} />}
+    </Shell>
+  );
+}
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { services, takes } = useSession();
+  useEffect(() => {
+    services.logError(error);
+    // The transport keys are gone with the instrument, so nothing may keep playing or recording.
+    void takes.finishAllTakes();
+  }, [services, takes, error]);
+  return (
+    <Shell>
+      <FailureScreen
+        title="Something went wrong"
+        advice="Your project and your recordings are safe. Try again to carry on where you were."
+        error={error}
+        onRetry={retry}
+      />
+    </Shell>
+  );
+}

@@ -1,0 +1,71 @@
+import { memo, use, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { FocusableContext, HighlightTarget } from '../controls';
+import type { FaceId } from '../session/navigation';
+import { useProject, useSession } from '../session/react/hooks';
+import type { BodyLayout } from './bodyLayout';
+import { FACE_NAMES } from './faceNames';
+import { FACE_COMPONENTS } from './faceTable';
+import { Panel } from './frame/Panel';
+import { Feet, WoodFrame } from './frame/WoodFrame';
+import { useVisiblePrompt } from './prompt/useVisiblePrompt';
+import { getNeighbors } from './rotation/faceGraph';
+import { TransportStrip } from './transport/TransportStrip';
+
+type FaceProps = { faceId: FaceId; layout: BodyLayout };
+
+/** One side of the box: frame, panel, transport strip and the face's own controls. */
+export const Face = memo(function Face({ faceId, layout }: FaceProps): ReactElement {
+  const { navigation } = useSession();
+  const projectName = useProject((project) => project.name);
+  const sideFaceId = useStore(navigation, (state) =>
+    faceId === 'inputOutput' || faceId === 'master' ? state.sideFaceId : 'perform',
+  );
+  const title = useStore(navigation, (state) =>
+    faceId === 'loopAdjust'
+      ? `${FACE_NAMES[faceId]} ${state.adjustedTrackIndex + 1}`
+      : FACE_NAMES[faceId],
+  );
+  return (
+    <>
+      <WoodFrame layout={layout} neighbors={getNeighbors(faceId, sideFaceId)} />
+      <Panel layout={layout} title={title.toUpperCase()} subtitle={projectName}>
+        <TransportStrip layout={layout} />
+        <FaceContent faceId={faceId} layout={layout} />
+      </Panel>
+      {faceId === 'master' && <Feet />}
+    </>
+  );
+});
+
+function FaceContent({ faceId, layout }: FaceProps): ReactElement {
+  const isFront = use(FocusableContext);
+  const isCovered = useVisiblePrompt((prompt) => isFront && prompt !== undefined);
+  const { width, height } = layout.content;
+  return (
+    <View
+      aria-hidden={isCovered}
+      style={[styles.content, { top: layout.contentTop, left: layout.panelPadding, width, height }]}
+    >
+      <FocusableContext value={isFront && !isCovered}>
+        <FaceControls faceId={faceId} />
+      </FocusableContext>
+    </View>
+  );
+}
+
+const FaceControls = memo(function FaceControls({ faceId }: { faceId: FaceId }): ReactElement {
+  const Controls = FACE_COMPONENTS[faceId];
+  return (
+    <HighlightTarget name="face" style={styles.controls}>
+      {Controls && <Controls />}
+    </HighlightTarget>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { position: 'absolute' },
+  controls: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import {
+  constrainValue,
+  formatValueWithUnit,
+  parseDecimal,
+  type ControlHost,
+  type ValueRequest,
+} from '../controls';
+import type { Session } from '../session/createSession';
+import type { Prompts } from '../session/prompts';
+
+async function askForValue(prompts: Prompts, request: ValueRequest): Promise<void> {
+  const { label, value, parameter } = request;
+  const { min, max } = parameter.range;
+  const text = await prompts.askText({
+    title: label,
+    message: `${formatValueWithUnit(parameter, min)} to ${formatValueWithUnit(parameter, max)}`,
+    submitLabel: 'SET',
+    field: {
+      label: parameter.unit ?? 'Value',
+      initialText: String(constrainValue(parameter, value)),
+      keyboard: min < 0 ? 'signedDecimal' : 'decimal',
+      getError: (typedText) => (parseDecimal(typedText) === null ? 'Type a number' : null),
+    },
+  });
+  const typedValue = text === null ? null : parseDecimal(text);
+  if (typedValue !== null) request.onSubmit(constrainValue(parameter, typedValue));
+}
+
+export function createControlHost({ prompts, services }: Session): ControlHost {
+  return {
+    requestValue: (request) => void askForValue(prompts, request).catch(services.logError),
+    showDisabledReason: (reason) => services.showToast(reason, 'notice'),
+    playHapticTick: () => services.triggerHaptic('tick'),
+  };
+}

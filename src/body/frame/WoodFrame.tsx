@@ -1,0 +1,122 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import {
+  colors,
+  createFillPaint,
+  createRadialShader,
+  getDiscTexture,
+  Icon,
+  Text,
+  TextureFill,
+  TextureImage,
+  type Texture,
+} from '../../controls';
+import type { FaceId } from '../../session/navigation';
+import type { BodyLayout } from '../bodyLayout';
+import { FACE_NAMES } from '../faceNames';
+import { EDGES, type Edge, type Neighbors } from '../rotation/faceGraph';
+import { getWoodBoards } from './woodTexture';
+
+const ENGRAVING_LENGTH = 200;
+const FOOT_SIZE = 19;
+const FOOT_INSET = 6;
+const FOOT_POSITIONS = [
+  { top: FOOT_INSET, left: FOOT_INSET },
+  { top: FOOT_INSET, right: FOOT_INSET },
+  { bottom: FOOT_INSET, left: FOOT_INSET },
+  { bottom: FOOT_INSET, right: FOOT_INSET },
+];
+
+type WoodFrameProps = { layout: BodyLayout; neighbors?: Neighbors };
+
+/** The walnut boards, each engraved with the face that it leads to. */
+export function WoodFrame(props: WoodFrameProps): ReactElement {
+  const { layout, neighbors = {} } = props;
+  return (
+    <View aria-hidden style={styles.frame}>
+      {getWoodBoards(layout).map(({ frame: { x, y, width, height }, texture }) => (
+        <TextureImage
+          key={`${x} ${y}`}
+          texture={texture}
+          style={{ position: 'absolute', left: x, top: y, width, height }}
+        />
+      ))}
+      {EDGES.map((edge) => {
+        const neighborId = neighbors[edge];
+        return (
+          neighborId && <Engraving key={edge} edge={edge} faceId={neighborId} layout={layout} />
+        );
+      })}
+    </View>
+  );
+}
+
+function getEngravingFrame(edge: Edge, layout: BodyLayout): ViewStyle {
+  if (edge === 'top' || edge === 'bottom') {
+    return { [edge]: 0, left: 0, right: 0, height: layout.frameY };
+  }
+  return {
+    [edge]: (layout.frameX - ENGRAVING_LENGTH) / 2,
+    top: (layout.height - layout.frameX) / 2,
+    width: ENGRAVING_LENGTH,
+    height: layout.frameX,
+    transform: [{ rotate: edge === 'left' ? '-90deg' : '90deg' }],
+  };
+}
+
+type EngravingProps = { edge: Edge; faceId: FaceId; layout: BodyLayout };
+
+function Engraving({ edge, faceId, layout }: EngravingProps): ReactElement {
+  const arrow = edge === 'bottom' ? 'triangleDown' : 'triangleUp';
+  return (
+    <View style={[styles.engraving, getEngravingFrame(edge, layout)]}>
+      <Icon name={arrow} size={7} color={colors.engraving} />
+      <Text variant="label" style={styles.engravingText}>
+        {FACE_NAMES[faceId].toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+function getFootTexture(): Texture {
+  return getDiscTexture('foot', FOOT_SIZE, (canvas) => {
+    const dome = createRadialShader({ x: -0.2, y: -0.4 }, 1.6, { colors: ['#47433f', '#111111'] });
+    canvas.drawCircle(0, 0, 1, createFillPaint(dome));
+  });
+}
+
+/** The rubber feet on the underside of the box. */
+export function Feet(): ReactElement[] {
+  return FOOT_POSITIONS.map((position, index) => (
+    <View key={index} style={[styles.foot, position]}>
+      <TextureFill texture={getFootTexture()} />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', inset: 0, backgroundColor: '#6e4326' },
+  engraving: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+  },
+  engravingText: {
+    letterSpacing: 2.4,
+    color: colors.engraving,
+    textShadowColor: '#000000aa',
+    textShadowOffset: { width: 0, height: -1 },
+    textShadowRadius: 0.5,
+  },
+  foot: {
+    position: 'absolute',
+    width: FOOT_SIZE,
+    height: FOOT_SIZE,
+    borderRadius: FOOT_SIZE / 2,
+    backgroundColor: '#222222',
+    boxShadow: '0 2px 3px #000000',
+  },
+});

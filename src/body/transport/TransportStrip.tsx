@@ -1,0 +1,89 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { SnapshotIndex } from '../../../modules/audio-engine/src';
+import { Button, HighlightTarget, useAnimatedState } from '../../controls';
+import { useIsTakeActive, useSession } from '../../session/react/hooks';
+import { useLiveState } from '../../session/react/LiveStateProvider';
+import type { BodyLayout } from '../bodyLayout';
+import { TransportDisplay } from './TransportDisplay';
+
+type KeyProps = { style: ViewStyle };
+
+export const TransportStrip = memo(function TransportStrip(props: {
+  layout: BodyLayout;
+}): ReactElement {
+  const { transportHeight, panelPadding, content } = props.layout;
+  const keyHeight = Math.max(44, transportHeight - 4);
+  return (
+    <HighlightTarget
+      name="transport"
+      style={[styles.strip, { height: transportHeight, marginHorizontal: panelPadding }]}
+    >
+      <HighlightTarget name="transport.play">
+        <PlayButton style={{ width: content.isShort ? 46 : 52, height: keyHeight }} />
+      </HighlightTarget>
+      <TransportDisplay />
+      <HighlightTarget name="transport.history" style={styles.history}>
+        <UndoButton style={{ height: keyHeight }} />
+        <RedoButton style={{ height: keyHeight }} />
+      </HighlightTarget>
+    </HighlightTarget>
+  );
+});
+
+function PlayButton({ style }: KeyProps): ReactElement {
+  const { engine } = useSession();
+  const { snapshot } = useLiveState();
+  const isPlaying = useAnimatedState(
+    useDerivedValue(() => snapshot.value[SnapshotIndex.isPlaying] === 1),
+    false,
+  );
+  return (
+    <Button
+      label={isPlaying ? 'Stop' : 'Play'}
+      icon={isPlaying ? 'stop' : 'play'}
+      variant="accent"
+      trigger="touchDown"
+      onPress={() => (isPlaying ? engine.stop() : engine.play())}
+      style={style}
+    />
+  );
+}
+
+function UndoButton({ style }: KeyProps): ReactElement {
+  const { projectStore, history } = useSession();
+  const hasSteps = useStore(projectStore, (state) => state.undoStack.length > 0);
+  const isTakeActive = useIsTakeActive();
+  return (
+    <Button
+      label="Undo"
+      icon="undo"
+      disabledReason={hasSteps || isTakeActive ? null : 'Nothing to undo'}
+      onPress={history.undo}
+      style={style}
+    />
+  );
+}
+
+function RedoButton({ style }: KeyProps): ReactElement {
+  const { projectStore, history } = useSession();
+  const hasSteps = useStore(projectStore, (state) => state.redoStack.length > 0);
+  const takeReason = useIsTakeActive() ? 'Finish the recording first' : null;
+  return (
+    <Button
+      label="Redo"
+      icon="redo"
+      disabledReason={hasSteps ? takeReason : 'Nothing to redo'}
+      onPress={history.redo}
+      style={style}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'flex-start', gap: 7 },
+  history: { flexDirection: 'row', gap: 4 },
+});

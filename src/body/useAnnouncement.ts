@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useSession } from '../session/react/hooks';
+
+/** Has a screen reader speak `text` when it changes, except during a take, which would record it. */
+export function useAnnouncement(text: string): void {
+  const { takes } = useSession();
+  useEffect(() => {
+    if (takes.getState().activeTakeIds.length > 0) return;
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [takes, text]);
+}
