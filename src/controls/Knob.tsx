@@ -12,7 +12,7 @@ import { ValueReadout } from './ValueReadout';
 export type KnobProps = AdjustableProps & {
   /** The printed name; `label` in capitals by default. */
   caption?: string;
-  /** `metal` is the large dial, whose readout includes the unit. */
+  /** `metal` is the large dial; a readout below it includes the unit. */
   variant?: 'dark' | 'metal';
   /** The diameter including the scale. */
   size?: number;
@@ -71,7 +71,7 @@ export function Knob(props: KnobProps): ReactElement {
         label={label}
         caption={props.caption ?? label.toUpperCase()}
         valueText={
-          variant === 'metal'
+          variant === 'metal' && readout === 'below'
             ? formatValueWithUnit(parameter, displayedValue)
             : parameter.formatValue(displayedValue)
         }

@@ -1,4 +1,6 @@
+import { updateAt } from './arrays';
 import { getStepTicks, type Subdivision, type TimeSignature } from './musicalTime';
+import type { Project } from './project';
 
 export const CLICK_VOICES = ['kick', 'snare', 'hat'] as const;
 export type ClickVoice = (typeof CLICK_VOICES)[number];
@@ -33,4 +35,34 @@ export function getClickHits(pattern: ClickPattern, grid: ClickGrid): ClickHit[]
       isAccent: pattern[voice][stepIndex] === 2,
     })),
   );
+}
+
+/** The step ticks before swing, which delays an eighth note without making it another step. */
+export function getStraightStepTicks({ timeSignature, subdivision }: ClickGrid): number[] {
+  return getStepTicks(timeSignature, subdivision === 'swing' ? 'eighth' : subdivision);
+}
+
+/** Off, on, accent, and off again. */
+export function cycleStep(project: Project, voice: ClickVoice, stepIndex: number): Project {
+  const steps = updateAt(
+    project.clickPattern[voice],
+    stepIndex,
+    (level) => ((level + 1) % 3) as StepLevel,
+  );
+  return { ...project, clickPattern: { ...project.clickPattern, [voice]: steps } };
+}
+
+/** Changes the signature or the subdivision, keeping each hit that falls on the new grid. */
+export function changeClickGrid(project: Project, changes: Partial<ClickGrid>): Project {
+  const nextProject = { ...project, ...changes };
+  const previousTicks = getStraightStepTicks(project);
+  const previousIndexes = getStraightStepTicks(nextProject).map((tick) =>
+    previousTicks.indexOf(tick),
+  );
+  const remapSteps = (voice: ClickVoice): StepLevel[] =>
+    previousIndexes.map((index) => (index === -1 ? 0 : project.clickPattern[voice][index]));
+  return {
+    ...nextProject,
+    clickPattern: { kick: remapSteps('kick'), snare: remapSteps('snare'), hat: remapSteps('hat') },
+  };
 }

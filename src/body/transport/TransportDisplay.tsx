@@ -5,12 +5,13 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { colors, Display, Text, useAnimatedState, useFaceLayout } from '../../controls';
 import { getMeter } from '../../domain/musicalTime';
 import { usePlayPosition } from '../../faces/usePlayPosition';
+import { useDisplayedBpm } from '../../session/looper/hooks';
 import { useProject } from '../../session/react/hooks';
 
 /** BPM, bar:beat and the beat lights. It renders once per beat, and never while hidden. */
 export function TransportDisplay(): ReactElement {
   const { isShort } = useFaceLayout();
-  const bpm = useProject((project) => project.bpm);
+  const bpm = useDisplayedBpm();
   const { beatsPerBar, ticksPerBeat } = getMeter(useProject((project) => project.timeSignature));
   const position = usePlayPosition();
   const liveBeatCount = useDerivedValue(() =>

@@ -1,12 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { SnapshotIndex } from '../../../modules/audio-engine/src';
-import { Button, HighlightTarget, useAnimatedState } from '../../controls';
+import { Button, HighlightTarget } from '../../controls';
+import { useIsPlaying } from '../../session/looper/hooks';
 import { useIsTakeActive, useSession } from '../../session/react/hooks';
-import { useLiveState } from '../../session/react/LiveStateProvider';
 import type { BodyLayout } from '../bodyLayout';
 import { TransportDisplay } from './TransportDisplay';
 
@@ -35,19 +33,15 @@ export const TransportStrip = memo(function TransportStrip(props: {
 });
 
 function PlayButton({ style }: KeyProps): ReactElement {
-  const { engine } = useSession();
-  const { snapshot } = useLiveState();
-  const isPlaying = useAnimatedState(
-    useDerivedValue(() => snapshot.value[SnapshotIndex.isPlaying] === 1),
-    false,
-  );
+  const { transport } = useSession();
+  const isPlaying = useIsPlaying();
   return (
     <Button
       label={isPlaying ? 'Stop' : 'Play'}
       icon={isPlaying ? 'stop' : 'play'}
       variant="accent"
       trigger="touchDown"
-      onPress={() => (isPlaying ? engine.stop() : engine.play())}
+      onPress={transport.togglePlayback}
       style={style}
     />
   );
