@@ -5,6 +5,10 @@ export type Parameter = {
   range: Range;
   /** Every value is a multiple of this. */
   step: number;
+  /** A coarser step for drags; `step` still applies to a typed value. */
+  dragStep?: number;
+  /** Detents: the only values allowed, ascending, and evenly spaced along the travel. */
+  values?: readonly number[];
   /** Restored by a double tap. */
   defaultValue: number;
   /** value = min + span × position ^ exponent. Above 1 spreads out the low end; default 1. */
@@ -21,27 +25,38 @@ export type Parameter = {
 const ACCESSIBILITY_POSITION_STEP = 1 / 20;
 const MINUS_SIGN = '−';
 
+function findNearestIndex(values: readonly number[], value: number): number {
+  const distances = values.map((candidate) => Math.abs(candidate - value));
+  return distances.indexOf(Math.min(...distances));
+}
+
 /** Clamps `value` and rounds it to the step, without floating-point residue or negative zero. */
 export function constrainValue(parameter: Parameter, value: number): number {
+  if (parameter.values) return parameter.values[findNearestIndex(parameter.values, value)];
   const roundedValue = Number((Math.round(value / parameter.step) * parameter.step).toFixed(6));
   return clampToRange(roundedValue, parameter.range);
 }
 
 /** The position along the control's travel, from 0 to 1. */
 export function convertValueToPosition(parameter: Parameter, value: number): number {
-  const { range, taperExponent = 1 } = parameter;
+  const { range, values, taperExponent = 1 } = parameter;
+  if (values) return findNearestIndex(values, value) / (values.length - 1);
   const fraction = (clampToRange(value, range) - range.min) / (range.max - range.min);
   return fraction ** (1 / taperExponent);
 }
 
 export function convertPositionToValue(parameter: Parameter, position: number): number {
-  const { range, taperExponent = 1 } = parameter;
-  const fraction = clampToRange(position, { min: 0, max: 1 }) ** taperExponent;
-  return constrainValue(parameter, range.min + (range.max - range.min) * fraction);
+  const { range, values, taperExponent = 1, dragStep = parameter.step } = parameter;
+  const clampedPosition = clampToRange(position, { min: 0, max: 1 });
+  if (values) return values[Math.round(clampedPosition * (values.length - 1))];
+  const value = range.min + (range.max - range.min) * clampedPosition ** taperExponent;
+  return constrainValue(parameter, Math.round(value / dragStep) * dragStep);
 }
 
 /** One screen reader increment, which is at least one step. */
 export function getAdjacentValue(parameter: Parameter, value: number, direction: 1 | -1): number {
+  const { values } = parameter;
+  if (values) return values[findNearestIndex(values, value) + direction] ?? value;
   const position = convertValueToPosition(parameter, value);
   const target = convertPositionToValue(
     parameter,

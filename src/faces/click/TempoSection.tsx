@@ -21,6 +21,7 @@ import { useGainControl } from '../useGainControl';
 const BPM_PARAMETER: Parameter = {
   range: BPM_RANGE,
   step: 0.1,
+  dragStep: 0.5,
   defaultValue: DEFAULT_BPM,
   unit: 'BPM',
   accessibilityStep: 1,
