@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { FaceId } from './navigation';
+
 export type PromptAction = {
   label: string;
   /** Replaces `label` as the accessible name. */
   accessibleName?: string;
   isPrimary?: boolean;
+  icon?: 'lock' | 'microphone' | 'record';
   /** `text` is the content of the prompt's field. The handler closes the prompt if it should. */
   onPress(text: string): void;
 };
@@ -23,6 +26,8 @@ export type PromptText = {
   captionColor?: string;
   title: string;
   message?: string;
+  /** Pins the prompt to this face and lets the box turn away from it. */
+  faceId?: FaceId;
 };
 
 export type Prompt = PromptText & {

@@ -1,0 +1,9 @@
+#!/usr/bin/env bash
+# `npm run lint:cpp`: clang-format on all C++ and Objective-C++, clang-tidy on what builds here.
+set -euo pipefail
+cd "$(dirname "$0")/../.."
+
+git ls-files -z '*.h' '*.cpp' '*.mm' | xargs -0 clang-format-22 --dry-run --Werror
+
+cmake -S modules/audio-engine/cpp -B build/lint -DCMAKE_CXX_COMPILER=clang++-22 --log-level=WARNING
+run-clang-tidy-22 -quiet -p build/lint -warnings-as-errors '*' -source-filter "$PWD/(modules|test)/.*"
