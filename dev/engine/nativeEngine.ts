@@ -13,6 +13,8 @@ export type NativeEngine = Pick<AudioEngineBinding, 'sendCommand' | 'pollEvents'
     processBlock(input: Float32Array | null, output: Float32Array, timestampNs: number): void;
     waitUntilIdle(): void;
     destroy(): void;
+    /** The `AudioEngine*`, for the functions of `audio_device.h`. */
+    getHandle(): unknown;
   };
 
 const library = koffi.load(ENGINE_LIBRARY_PATH);
@@ -42,6 +44,7 @@ export function createNativeEngine(directories: DataDirectories): NativeEngine {
   }
 
   return {
+    getHandle,
     sendCommand: (json) => functions.sendCommand(getHandle(), json),
     pollEvents: () => functions.pollEvents(getHandle()),
     readSnapshot: (values) => functions.readSnapshot(getHandle(), values, values.length),
