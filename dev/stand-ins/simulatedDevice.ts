@@ -20,6 +20,8 @@ export type DeviceState = {
   route: AudioRoute;
   host: HostStatus;
   isInterrupted: boolean;
+  /** While it is set, opening that part of the hardware fails. */
+  failingPart: 'output' | 'input' | 'midi' | null;
   reportedRoundTripFrames: number;
   outputLatencyFrames: number;
 };
@@ -76,6 +78,7 @@ export function createSimulatedDevice(
     route: HEADPHONES_ROUTE,
     host: { isConnected: false, supportsAudio: true },
     isInterrupted: false,
+    failingPart: null,
     reportedRoundTripFrames: 0,
     outputLatencyFrames: 0,
     ...initialState,
@@ -92,15 +95,21 @@ export function createSimulatedDevice(
       stream.stopStream();
       emitEvent({ type: 'routeInvalidated' });
     }
-    if (state.host !== previous.host) emitEvent({ type: 'hostChanged', host: state.host });
+    if (state.host !== previous.host) emitEvent({ type: 'hostChanged' });
   });
+
+  function throwIfFailing(part: DeviceState['failingPart']): void {
+    if (store.getState().failingPart === part) throw new Error(`open(${part}) failed with code -1`);
+  }
 
   const binding: DeviceBinding = {
     async startDevice(isInputEnabled) {
       const { route, isInterrupted, reportedRoundTripFrames, outputLatencyFrames } =
         store.getState();
-      if (isInterrupted) throw new Error('startDevice failed: the audio hardware is in use');
       stream.stopStream();
+      if (isInterrupted) throw new Error('activateSession failed with code -1');
+      throwIfFailing('output');
+      if (isInputEnabled) throwIfFailing('input');
       stream.startStream({
         sampleRate: route.sampleRate,
         inputChannelCount: isInputEnabled ? route.inputChannelCount : 0,
@@ -110,7 +119,10 @@ export function createSimulatedDevice(
       return route;
     },
     stopDevice: async () => stream.stopStream(),
-    getHostStatus: () => store.getState().host,
+    async connectHost() {
+      throwIfFailing('midi');
+      return store.getState().host;
+    },
     addDeviceListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -19,7 +19,14 @@ export type SimulatedSystem = StoreApi<SystemState> & {
   lifecycle: Lifecycle;
 };
 
-export function createSimulatedSystem(initialState: Partial<SystemState>): SimulatedSystem {
+function waitForTimeout(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
+export function createSimulatedSystem(
+  initialState: Partial<SystemState>,
+  waitMs: Lifecycle['waitMs'] = waitForTimeout,
+): SimulatedSystem {
   const store = createStore<SystemState>(() => ({
     permission: 'undetermined',
     permissionAnswer: 'granted',
@@ -51,6 +58,7 @@ export function createSimulatedSystem(initialState: Partial<SystemState>): Simul
         store.subscribe((state, previous) => {
           if (state.isForeground !== previous.isForeground) listener(state.isForeground);
         }),
+      waitMs,
     },
   };
 }

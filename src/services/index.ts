@@ -31,6 +31,8 @@ export type Lifecycle = {
   supportsBackgroundAudio: boolean;
   /** Returns the function that removes the listener. */
   addListener(listener: (isForeground: boolean) => void): () => void;
+  /** Also resolves in the background, where Android pauses JavaScript timers. */
+  waitMs(durationMs: number): Promise<void>;
 };
 
 export type DatabaseOptions = { schema: AppSchema; migrations: SchemaMigrations };

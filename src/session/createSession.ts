@@ -1,5 +1,7 @@
 import type { Services } from '../services';
+import { pollInBackground } from './device/backgroundPolling';
 import { createDevice } from './device/createDevice';
+import { createHapticPlayer, keepAwakeWhilePlaying } from './device/screenAndHaptics';
 import { createHistory } from './history';
 import { createTempo } from './looper/tempo';
 import { createTransport } from './looper/transport';
@@ -17,6 +19,8 @@ export function createSession(services: Services) {
   const transport = createTransport(core);
   const tempo = createTempo(core, takes);
   const history = createHistory(core, takes);
+  pollInBackground(core, device, takes);
+  keepAwakeWhilePlaying(core, takes);
 
   return {
     ...core,
@@ -25,6 +29,7 @@ export function createSession(services: Services) {
     transport,
     tempo,
     history,
+    playHaptic: createHapticPlayer(services, takes),
     /** Rejects when the app cannot run; it may then be called again. */
     async start(): Promise<void> {
       await device.startDevice();

@@ -47,7 +47,9 @@ function createTestServices(hardware, system, log) {
  */
 export function createSessionHarness(options = {}) {
   const hardware = createHardware(options);
-  const system = createSimulatedSystem({ permission: 'granted', ...options.system });
+  const system = createSimulatedSystem({ permission: 'granted', ...options.system }, () =>
+    waitForNextTask(),
+  );
   const log = {
     toasts: [],
     haptics: [],

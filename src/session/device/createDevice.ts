@@ -1,60 +1,78 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
-import type { AudioRoute } from '../../../modules/audio-engine/src';
-import type { MicrophonePermission } from '../../services';
+import type { DeviceEvent } from '../../../modules/audio-engine/src';
 import type { SessionCore } from '../sessionCore';
+import { createDeviceStore, type DeviceStore } from './deviceStore';
+import { createHost } from './host';
+import { createLatency, type Latency } from './latency';
+import { followLifecycle } from './lifecycle';
+import { createMicrophone, type Microphone } from './microphone';
+import { showDeviceNotices } from './notices';
+import { canFeedBack } from './routeRules';
+import { syncRouting } from './routing';
+import { createStream } from './stream';
 
-export type DeviceState = {
-  permission: MicrophonePermission;
-  /** Null while the stream is stopped. */
-  route: AudioRoute | null;
-  /** The stream is running with its input open. */
-  isInputOpen: boolean;
-};
+export type Device = DeviceStore &
+  Pick<Microphone, 'openInput' | 'requireInput'> &
+  Latency & {
+    /**
+     * Opens the stream, with its input if the microphone is already allowed. A failure shows a
+     * prompt and does not reject, so the app opens without sound.
+     */
+    startDevice(): Promise<void>;
+    /** Monitoring turns on only once the input is open on a route that cannot feed back. */
+    setMonitoring(isEnabled: boolean): Promise<void>;
+  };
 
-export type Device = StoreApi<DeviceState> & {
-  /** Opens the stream, with its input if the microphone is already allowed. */
-  startDevice(): Promise<void>;
-  /** Requests permission if needed and opens the input. Resolves with whether it is open. */
-  openInput(): Promise<boolean>;
-  /** Like `openInput`, and shows the locked prompt when the microphone is denied. */
-  requireInput(): Promise<boolean>;
-};
+/** The audio hardware, the microphone permission and the connection to a computer. */
+export function createDevice(core: SessionCore): Device {
+  const { services, engine, settings, closeSignal } = core;
+  const store = createDeviceStore();
+  const stream = createStream(core, store);
+  const host = createHost(core, store);
+  const microphone = createMicrophone(core, store, stream);
 
-export function createDevice({ services, prompts }: SessionCore): Device {
-  const store = createStore<DeviceState>(() => ({
-    permission: 'undetermined',
-    route: null,
-    isInputOpen: false,
-  }));
-
-  async function startStream(permission: MicrophonePermission): Promise<void> {
-    const isInputOpen = permission === 'granted';
-    const route = await services.engineBinding.startDevice(isInputOpen);
-    store.setState({ permission, route, isInputOpen });
+  function handleDeviceEvent(event: DeviceEvent): void {
+    switch (event.type) {
+      case 'routeInvalidated':
+        return stream.handleRouteInvalidated();
+      case 'interrupted':
+        return stream.handleInterruption();
+      case 'interruptionEnded':
+        return void stream.updateStream();
+      case 'hostChanged':
+        return void host.connectHost();
+      case 'systemCallFailed': {
+        const error = new Error(`${event.call} failed with code ${event.code}`);
+        return (event.subsystem === 'midi' ? host : stream).handleFailure(error);
+      }
+    }
   }
 
-  async function openInput(): Promise<boolean> {
-    if (store.getState().isInputOpen) return true;
-    const permission = await services.permissions.requestMicrophonePermission();
-    if (permission === 'granted') await startStream(permission);
-    else store.setState({ permission });
-    return store.getState().isInputOpen;
-  }
+  syncRouting(core, store);
+  showDeviceNotices(services, store);
+  followLifecycle(core, store, stream, microphone);
+  closeSignal.addEventListener(
+    'abort',
+    services.engineBinding.addDeviceListener(handleDeviceEvent),
+  );
+  // The system does not always announce the end of an interruption, so Play retries.
+  engine.addListener('transportStarted', () => {
+    if (store.getState().status !== 'running') void stream.updateStream();
+  });
 
   return {
     ...store,
-    openInput,
-    startDevice: async () => startStream(await services.permissions.getMicrophonePermission()),
-    async requireInput() {
-      if (await openInput()) return true;
-      const choice = await prompts.askChoice({
-        title: 'The microphone is locked',
-        message: 'Allow it in Settings to record.',
-        choices: [{ label: 'OPEN SETTINGS', value: 'settings', isPrimary: true }],
-      });
-      if (choice) await services.permissions.openSettings();
-      return false;
+    ...createLatency(core, store, microphone),
+    openInput: microphone.openInput,
+    requireInput: microphone.requireInput,
+    async startDevice() {
+      await Promise.all([microphone.refreshPermission(), host.connectHost()]);
+      await stream.updateStream();
+    },
+    async setMonitoring(isEnabled) {
+      if (!isEnabled) return settings.setState({ monitoring: false });
+      if (!(await microphone.requireInput())) return;
+      const { route } = store.getState();
+      settings.setState({ monitoring: route !== null && !canFeedBack(route) });
     },
   };
 }

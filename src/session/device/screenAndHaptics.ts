@@ -1,0 +1,35 @@
+import type { Services } from '../../services';
+import type { SessionCore } from '../sessionCore';
+import type { Takes } from '../takes';
+
+function isTakeActive(takes: Takes): boolean {
+  return takes.getState().activeTakeIds.length > 0;
+}
+
+/** Returns a `triggerHaptic` that is silent during a take, which would record the vibration. */
+export function createHapticPlayer(services: Services, takes: Takes): Services['triggerHaptic'] {
+  return (kind) => {
+    if (!isTakeActive(takes)) services.triggerHaptic(kind);
+  };
+}
+
+/** Keeps the screen on while the transport plays or a take is active. */
+export function keepAwakeWhilePlaying({ services, engine }: SessionCore, takes: Takes): void {
+  let isPlaying = false;
+  let wasAwake = false;
+
+  function updateKeepAwake(): void {
+    const isAwake = isPlaying || isTakeActive(takes);
+    if (isAwake !== wasAwake) services.setKeepAwake(isAwake);
+    wasAwake = isAwake;
+  }
+
+  function setPlaying(value: boolean): void {
+    isPlaying = value;
+    updateKeepAwake();
+  }
+
+  engine.addListener('transportStarted', () => setPlaying(true));
+  engine.addListener('transportStopped', () => setPlaying(false));
+  takes.subscribe(updateKeepAwake);
+}
