@@ -84,3 +84,12 @@ export function findAttackFrames(samples, threshold = 1e-4, gapFrames = 200) {
   }
   return attackFrames;
 }
+
+export function createConstant(value, frameCount) {
+  return new Float32Array(frameCount).fill(value);
+}
+
+/** The index after the last sample that is not zero. */
+export function findEndFrame(samples) {
+  return samples.findLastIndex((sample) => sample !== 0) + 1;
+}
