@@ -21,6 +21,8 @@ import {
 
 export const BANK_NAMES = ['A', 'B'] as const;
 
+export const DEFAULT_GRID_DIVISIONS = 8;
+
 export const PAD_SETTING_RANGES = {
   eqLowDb: EQ_RANGE_DB,
   eqMidDb: EQ_RANGE_DB,
@@ -68,7 +70,7 @@ export function createSampleSource(
     originalName,
     chopMode: 'grid',
     markers: [],
-    gridDivisions: 8,
+    gridDivisions: DEFAULT_GRID_DIVISIONS,
     sensitivity: 0.5,
   };
 }

@@ -39,7 +39,7 @@ type ChopInputs = {
 const TOO_FEW_SLICES_REASONS = {
   grid: 'The sound is too short to chop',
   auto: 'Turn SENS. up to find more hits',
-  tap: 'Press LISTEN, then tap any pad at each cut',
+  tap: 'LISTEN, then tap a pad to cut',
 };
 
 function getMarkers(source: SampleSource, region: SampleRegion, inputs: ChopInputs): Markers {

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { SnapshotIndex } from '../../../modules/audio-engine/src';
+import { SnapshotIndex, type AudioEngine } from '../../../modules/audio-engine/src';
 import { chopSource } from '../../domain/chop';
 import { addTappedMarker, moveMarker } from '../../domain/chopMarkers';
-import { BANK_NAMES, moveRegionEdge, updateSource, type RegionEdge } from '../../domain/pad';
+import { BANK_NAMES, moveRegionEdge, updateSource, type RegionEdge, type SampleRegion } from '../../domain/pad';
 import { findPadSource, type ChopMode, type SampleSource } from '../../domain/project';
 import type { SessionCore } from '../sessionCore';
 import type { Analysis } from './analysis';
@@ -26,6 +26,8 @@ export type Chopper = StoreApi<ChopperState> & {
   endSettingsChange(): void;
   moveDraftBracket(edge: RegionEdge, sample: number): void;
   moveDraftMarker(markerIndex: number, sample: number): void;
+  /** Plays a previewed slice. Does nothing during tap chop. */
+  auditionSlice(slice: SampleRegion): void;
   /** Plays the chop region from its start and replaces the tapped markers, or stops playing. */
   toggleListening(): void;
   /** Sets a marker at the position that is heard now. */
@@ -40,6 +42,12 @@ const SETTINGS_GESTURE_ID = 'chop settings';
 function formatDiscardNotice(discardedCount: number, bankIndex: number): string {
   const slices = discardedCount === 1 ? 'last slice was' : `last ${discardedCount} slices were`;
   return `Bank ${BANK_NAMES[bankIndex]} is full, so the ${slices} left out`;
+}
+
+function auditionRegion(engine: AudioEngine, source: SampleSource, region: SampleRegion): void {
+  const { id: audioId, sampleRate } = source.audioFile;
+  const startSeconds = region.startSample / sampleRate;
+  engine.startAudition({ audioId, startSeconds, endSeconds: region.endSample / sampleRate });
 }
 
 /** Previews and commits the chop of the selected pad's source. */
@@ -79,9 +87,8 @@ export function createChopper(core: SessionCore, selection: Selection, analysis:
   }
 
   function startListening(): void {
-    updateDraft(({ region: { startSample, endSample } }, { audioFile: { id, sampleRate } }) => {
-      const startSeconds = startSample / sampleRate;
-      engine.startAudition({ audioId: id, startSeconds, endSeconds: endSample / sampleRate });
+    updateDraft(({ region }, source) => {
+      auditionRegion(engine, source, region);
       store.setState({ isListening: true });
       return { markers: undefined };
     });
@@ -133,6 +140,10 @@ export function createChopper(core: SessionCore, selection: Selection, analysis:
       updateDraft(({ markers, region }) => ({
         markers: moveMarker(markers, markerIndex, sample, region),
       }));
+    },
+    auditionSlice(slice) {
+      const source = findSource();
+      if (source && !store.getState().isListening) auditionRegion(engine, source, slice);
     },
     toggleListening: () => (store.getState().isListening ? stopListening() : startListening()),
     tapMarker() {

@@ -18,7 +18,9 @@ export type ExcerptState = { startSeconds: number; isListening: boolean };
 /** Chooses which `MAX_SAMPLE_SECONDS` of a long file to keep. */
 export type ExcerptPicker = StoreApi<ExcerptState> & {
   file: InspectedFile;
-  setStart(startSeconds: number): void;
+  moveStart(offsetSeconds: number): void;
+  /** Centers the excerpt on `seconds`, unless it already contains that position. */
+  includePosition(seconds: number): void;
   /** If the excerpt is playing, plays it again from its new start. */
   endStartChange(): void;
   toggleListening(): void;
@@ -30,6 +32,10 @@ function createExcerptPicker(core: SessionCore, file: InspectedFile): ExcerptPic
   const store = createStore<ExcerptState>(() => ({ startSeconds: 0, isListening: false }));
   const startRange = { min: 0, max: file.shownSeconds - MAX_SAMPLE_SECONDS };
   let audition: AbortController | null = null;
+
+  function setStart(seconds: number): void {
+    store.setState({ startSeconds: clampToRange(seconds, startRange) });
+  }
 
   function stopListening(): void {
     audition?.abort();
@@ -72,7 +78,12 @@ function createExcerptPicker(core: SessionCore, file: InspectedFile): ExcerptPic
   return {
     ...store,
     file,
-    setStart: (seconds) => store.setState({ startSeconds: clampToRange(seconds, startRange) }),
+    moveStart: (offsetSeconds) => setStart(store.getState().startSeconds + offsetSeconds),
+    includePosition(seconds) {
+      const offsetSeconds = seconds - store.getState().startSeconds;
+      const isIncluded = offsetSeconds >= 0 && offsetSeconds <= MAX_SAMPLE_SECONDS;
+      if (!isIncluded) setStart(seconds - MAX_SAMPLE_SECONDS / 2);
+    },
     endStartChange() {
       if (store.getState().isListening) startListening();
     },

@@ -1,0 +1,143 @@
+import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { colors, useIsFaceVisible } from '../../../controls';
+import type { AudioFile } from '../../../domain/audioFile';
+import { clampToRange } from '../../../domain/limits';
+import { useSession } from '../../../session/react/hooks';
+import { PositionSlider } from '../../waveform/PositionSlider';
+import { usePeaks } from '../../waveform/usePeaks';
+import { useViewport } from '../../waveform/useViewport';
+import { convertSampleToX, type Viewport } from '../../waveform/viewport';
+import type { DisplayModel } from './displayModel';
+import { BAR_PITCH, drawWaveform } from './drawWaveform';
+import { getHandles, type Handle } from './handles';
+import { Playheads } from './Playheads';
+import { useWaveformGesture } from './useWaveformGesture';
+import { getBarLevels } from './waveformBars';
+
+type WaveformEditorProps = {
+  audioFile: AudioFile;
+  /** Of the whole audio. */
+  peaks: readonly number[];
+  model: DisplayModel;
+  width: number;
+  height: number;
+};
+
+export const WAVEFORM_INSET = 12;
+const BOTTOM_MARGIN = 7;
+/** A screen reader's nudge is this fraction of the brackets' span. */
+const NUDGE_FRACTION = 0.02;
+const MIN_NUDGE_SECONDS = 0.005;
+
+function useBarLevels(
+  { id: audioId, sampleRate, frameCount }: AudioFile,
+  peaks: readonly number[],
+  viewport: Viewport,
+  barCount: number,
+): number[] {
+  const startSeconds = viewport.startSample / sampleRate;
+  const endSeconds = startSeconds + viewport.sampleCount / sampleRate;
+  const isZoomed = viewport.sampleCount < frameCount;
+  const detail = usePeaks(isZoomed ? { audioId, startSeconds, endSeconds } : null, barCount);
+  return useMemo(() => {
+    const detailSpan = detail && {
+      startSample: detail.startSeconds * sampleRate,
+      endSample: detail.endSeconds * sampleRate,
+      peaks: detail.peaks,
+    };
+    const overview = { startSample: 0, endSample: frameCount, peaks };
+    return getBarLevels(viewport, barCount, overview, isZoomed ? detailSpan : null);
+  }, [viewport, barCount, peaks, detail, isZoomed, sampleRate, frameCount]);
+}
+
+/** Give it a key per audio file, because it keeps the zoom. */
+export function WaveformEditor(props: WaveformEditorProps): ReactElement {
+  const { audioFile, peaks, model } = props;
+  const { sampleRate, frameCount } = audioFile;
+  const { sampler } = useSession();
+  const isVisible = useIsFaceVisible();
+  const [width, height] = [props.width - 2 * WAVEFORM_INSET, props.height - BOTTOM_MARGIN];
+  const viewportControl = useViewport(frameCount, width);
+  const { viewport } = viewportControl;
+  const isZoomed = viewport.sampleCount < frameCount;
+  const levels = useBarLevels(audioFile, peaks, viewport, Math.floor(width / BAR_PITCH));
+  const handles = getHandles(model, sampler);
+  const surface = { model, handles, viewportControl, isZoomed, width, height };
+  const gesture = useWaveformGesture({ ...surface, inset: WAVEFORM_INSET });
+
+  const picture = useMemo(
+    () =>
+      createPicture((canvas) => {
+        canvas.translate(WAVEFORM_INSET, 0);
+        drawWaveform(canvas, { model, viewport, levels, width, height });
+      }),
+    [model, viewport, levels, width, height],
+  );
+
+  function nudgeHandle(handle: Handle, direction: 1 | -1): void {
+    const span = model.brackets.endSample - model.brackets.startSample;
+    const distance = Math.max(span * NUDGE_FRACTION, MIN_NUDGE_SECONDS * sampleRate);
+    handle.moveTo(handle.sample + direction * distance);
+    sampler.editor.endRegionChange();
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={{ width: props.width, height: props.height }}>
+        <Canvas style={{ width: props.width, height }}>
+          <Picture picture={picture} />
+        </Canvas>
+        <View style={[styles.overlay, { width, height }]}>
+          {isVisible && (
+            <Playheads
+              sampleRate={sampleRate}
+              startSeconds={viewport.startSample / sampleRate}
+              pointsPerSecond={(width * sampleRate) / viewport.sampleCount}
+              width={width}
+            />
+          )}
+          {handles.map((handle) => (
+            <PositionSlider
+              key={handle.label}
+              label={handle.label}
+              x={clampToRange(convertSampleToX(viewport, handle.sample, width), { min: 0, max: width })}
+              position={handle.sample / frameCount}
+              valueText={`${(handle.sample / sampleRate).toFixed(3)} seconds`}
+              onNudge={(direction) => nudgeHandle(handle, direction)}
+            />
+          ))}
+          {isZoomed && <ScrollIndicator viewport={viewport} frameCount={frameCount} />}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+function ScrollIndicator(props: { viewport: Viewport; frameCount: number }): ReactElement {
+  const { startSample, sampleCount } = props.viewport;
+  return (
+    <View style={styles.scrollTrack}>
+      <View style={{ flex: startSample }} />
+      <View style={[styles.scrollThumb, { flex: sampleCount }]} />
+      <View style={{ flex: props.frameCount - startSample - sampleCount }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, left: WAVEFORM_INSET },
+  scrollTrack: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -4.5,
+    height: 2,
+    flexDirection: 'row',
+    backgroundColor: colors.displayUnlit,
+  },
+  scrollThumb: { minWidth: 4, backgroundColor: colors.displayTextBody },
+});

@@ -1,0 +1,43 @@
+import { convertXToSample, type Viewport } from '../../waveform/viewport';
+
+/** The absolute peaks of equal parts of the samples from `startSample` to `endSample`. */
+export type PeakSpan = { startSample: number; endSample: number; peaks: readonly number[] };
+
+/** Keeps the noise of a nearly silent recording from filling the display. */
+const MAX_DISPLAY_GAIN = 20;
+
+/** The factor that makes the largest peak fill the display. */
+export function getDisplayGain(peaks: readonly number[]): number {
+  return 1 / peaks.reduce((maximum, peak) => Math.max(maximum, peak), 1 / MAX_DISPLAY_GAIN);
+}
+
+function getPeakBetween(span: PeakSpan, startSample: number, endSample: number): number {
+  const peaksPerSample = span.peaks.length / (span.endSample - span.startSample);
+  const startIndex = Math.round((startSample - span.startSample) * peaksPerSample);
+  const endIndex = Math.round((endSample - span.startSample) * peaksPerSample);
+  let maximum = span.peaks[Math.min(Math.max(0, startIndex), span.peaks.length - 1)] ?? 0;
+  for (let index = Math.max(0, startIndex); index < Math.min(endIndex, span.peaks.length); index++) {
+    maximum = Math.max(maximum, span.peaks[index]);
+  }
+  return maximum;
+}
+
+/**
+ * The height of each bar, from 0 to 1. `detail` is used where it covers the viewport, which it
+ * does only in part while a gesture runs ahead of it.
+ */
+export function getBarLevels(
+  viewport: Viewport,
+  barCount: number,
+  overview: PeakSpan,
+  detail: PeakSpan | null,
+): number[] {
+  const gain = getDisplayGain(overview.peaks);
+  return Array.from({ length: barCount }, (_, barIndex) => {
+    const startSample = convertXToSample(viewport, barIndex, barCount);
+    const endSample = convertXToSample(viewport, barIndex + 1, barCount);
+    const centerSample = (startSample + endSample) / 2;
+    const hasDetail = detail && centerSample >= detail.startSample && centerSample < detail.endSample;
+    return Math.min(1, gain * getPeakBetween(hasDetail ? detail : overview, startSample, endSample));
+  });
+}

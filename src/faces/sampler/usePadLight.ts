@@ -1,0 +1,31 @@
+import {
+  useAnimatedReaction,
+  useSharedValue,
+  withDelay,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { SnapshotIndex } from '../../../modules/audio-engine/src';
+import { useIsFaceVisible } from '../../controls';
+import { useLiveState } from '../../session/react/LiveStateProvider';
+
+const FADE_OUT_MS = 120;
+
+/** 1 while the pad is heard, whether it was played by hand or by the pattern. */
+export function usePadLight(padIndex: number): SharedValue<number> {
+  const liveState = useLiveState();
+  const snapshot = useIsFaceVisible() ? liveState.snapshot : null;
+  const light = useSharedValue(0);
+  useAnimatedReaction(
+    () => snapshot !== null && snapshot.value[SnapshotIndex.padSeconds + padIndex] >= 0,
+    (isSounding, wasSounding) => {
+      if (isSounding === wasSounding) return;
+      const delayMs = 1000 * (snapshot?.value[SnapshotIndex.audibleDelaySeconds] ?? 0);
+      const duration = isSounding ? 0 : FADE_OUT_MS;
+      light.set(withDelay(delayMs, withTiming(Number(isSounding), { duration })));
+    },
+    [snapshot, padIndex],
+  );
+  return light;
+}

@@ -1,0 +1,57 @@
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+
+import { findPadSource, type Pad, type Project, type SampleSource } from '../../domain/project';
+import { useSession } from '../../session/react/hooks';
+import type { ChopPreview } from '../../session/sampler/chopPreview';
+
+export const NO_SOUND_REASON = 'Tap a pad to sample a sound first';
+
+/** Renders only when the value changes, so `getValue` must return a stable reference. */
+export function useSamplerValue<Value>(
+  getValue: (project: Project, selectedPadIndex: number) => Value,
+): Value {
+  const { projectStore, sampler } = useSession();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const stores = [projectStore, sampler.selection, sampler.chopper, sampler.analysis];
+      const unsubscribes = stores.map((store) => store.subscribe(listener));
+      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    },
+    [projectStore, sampler],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    getValue(projectStore.getProject(), sampler.selection.getState().padIndex),
+  );
+}
+
+export function useSelectedPad<Value>(select: (pad: Pad) => Value): Value {
+  return useSamplerValue((project, padIndex) => select(project.pads[padIndex]));
+}
+
+export function useSelectedSource<Value>(
+  select: (source: SampleSource) => Value,
+): Value | undefined {
+  return useSamplerValue((project, padIndex) => {
+    const source = findPadSource(project, padIndex);
+    return source && select(source);
+  });
+}
+
+/** `select` must return a primitive. */
+export function useChopPreview<Value>(select: (preview: ChopPreview | null) => Value): Value {
+  const { chopper } = useSession().sampler;
+  return useSamplerValue(() => select(chopper.getPreview()));
+}
+
+/** Why the controls of the selected pad are disabled; null when it has a sound. */
+export function useEmptyPadReason(): string | null {
+  return useSelectedPad((pad) => (pad.sourceId === null ? NO_SOUND_REASON : null));
+}
+
+/** For plain data that `getValue` builds anew on each call: renders only when its content changes. */
+export function useStructuralSamplerValue<Value>(
+  getValue: (project: Project, selectedPadIndex: number) => Value,
+): Value {
+  const json = useSamplerValue((project, padIndex) => JSON.stringify(getValue(project, padIndex)));
+  return useMemo(() => JSON.parse(json), [json]);
+}
