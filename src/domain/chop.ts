@@ -87,7 +87,9 @@ export function moveSliceMarker(project: Project, padIndex: number, sample: numb
   );
   const marker = clampToRange(Math.round(sample), {
     min:
-      previousIndex === undefined ? 0 : project.pads[previousIndex].startSample + MIN_REGION_SAMPLES,
+      previousIndex === undefined
+        ? 0
+        : project.pads[previousIndex].startSample + MIN_REGION_SAMPLES,
     max: Math.max(0, endSample - MIN_REGION_SAMPLES),
   });
   if (marker === startSample) return project;

@@ -5,6 +5,7 @@ import { createHapticPlayer, keepAwakeWhilePlaying } from './device/screenAndHap
 import { createHistory } from './history';
 import { createTempo } from './looper/tempo';
 import { createTransport } from './looper/transport';
+import { createSampler } from './sampler/createSampler';
 import { createSessionCore } from './sessionCore';
 import { createTakes } from './takes';
 
@@ -30,6 +31,7 @@ export function createSession(services: Services) {
     tempo,
     history,
     playHaptic: createHapticPlayer(services, takes),
+    sampler: createSampler(core, device, takes),
     /** Rejects when the app cannot run; it may then be called again. */
     async start(): Promise<void> {
       await device.startDevice();

@@ -3,13 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DEFAULT_ONSET_SENSITIVITY } from '../../../modules/audio-engine/src';
-import { Button, colors, HighlightTarget, Knob, Selector, type Parameter } from '../../controls';
+import { Button, colors, Knob, Selector, type Parameter } from '../../controls';
 import { GRID_DIVISIONS } from '../../domain/chopMarkers';
 import { DEFAULT_GRID_DIVISIONS } from '../../domain/pad';
 import { CHOP_MODES } from '../../domain/project';
 import { useSession } from '../../session/react/hooks';
 import { formatCount } from './formatting';
-import { NO_SOUND_REASON, useChopPreview, useEmptyPadReason, useSelectedSource } from './useSampler';
+import {
+  NO_SOUND_REASON,
+  useChopPreview,
+  useEmptyPadReason,
+  useSelectedSource,
+} from './useSampler';
 
 const MODE_OPTIONS = CHOP_MODES.map((mode) => ({ value: mode, label: mode.toUpperCase() }));
 const KNOB_SIZE = 44;
@@ -33,7 +38,7 @@ export function ChopRow(): ReactElement {
   const { chopper } = useSession().sampler;
   const mode = useSelectedSource((source) => source.chopMode) ?? 'grid';
   return (
-    <HighlightTarget name="chop" style={styles.row}>
+    <View style={styles.row}>
       <Selector
         label="Chop mode"
         isLabelHidden
@@ -49,7 +54,7 @@ export function ChopRow(): ReactElement {
         {mode === 'tap' && <ListenButton />}
       </View>
       <ChopButton />
-    </HighlightTarget>
+    </View>
   );
 }
 
@@ -77,7 +82,7 @@ function SensitivityKnob(): ReactElement {
       label="Sensitivity"
       caption="SENS."
       parameter={SENSITIVITY_PARAMETER}
-      valueText={formatCount(sliceCount, 'cut')}
+      {...{ valueText: formatCount(sliceCount, 'cut') }}
       size={KNOB_SIZE}
       readout="right"
       value={useSelectedSource((source) => source.sensitivity) ?? DEFAULT_ONSET_SENSITIVITY}

@@ -16,7 +16,7 @@ export function PadGrid({ padWidth, padHeight }: PadGridProps): ReactElement {
   const rows = [padIndexes.slice(0, PAD_COLUMN_COUNT), padIndexes.slice(PAD_COLUMN_COUNT)];
   // A pad's key is its index, so that a bank switch unmounts and thereby releases a held pad.
   return (
-    <HighlightTarget name="pads" style={styles.grid}>
+    <HighlightTarget name="sampler.pads" style={styles.grid}>
       {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((padIndex) => (

@@ -41,7 +41,8 @@ function useRegionFraction(padIndex: number, edge: 'startSample' | 'endSample'):
   return useDeferredValue(
     useProject(
       (project) =>
-        project.pads[padIndex][edge] / (findPadSource(project, padIndex)?.audioFile.frameCount ?? 1),
+        project.pads[padIndex][edge] /
+        (findPadSource(project, padIndex)?.audioFile.frameCount ?? 1),
     ),
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, colors, HighlightTarget, Selector, Text, useIsFaceVisible } from '../../controls';
+import { Button, colors, Selector, Text, useIsFaceVisible } from '../../controls';
 import { BANK_NAMES } from '../../domain/pad';
 import { useProject, useSession } from '../../session/react/hooks';
 import { PatternProgress } from './PatternProgress';
@@ -19,12 +19,11 @@ export function SwitchRow(): ReactElement {
         <SettingButton label="REV" setting="isReversed" />
         <SettingButton label="CHOKE" setting="isChoked" />
       </ButtonGroup>
-      <HighlightTarget name="pattern">
-        <ButtonGroup label="PATTERN" indicator={isVisible && <PatternProgress />}>
-          <RecordButton />
-          <PatternButton />
-        </ButtonGroup>
-      </HighlightTarget>
+
+      <ButtonGroup label="PATTERN" indicator={isVisible && <PatternProgress />}>
+        <RecordButton />
+        <PatternButton />
+      </ButtonGroup>
     </View>
   );
 }

@@ -7,15 +7,13 @@ import {
 } from 'react-native-reanimated';
 
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
-import { useIsFaceVisible } from '../../controls';
-import { useLiveState } from '../../session/react/LiveStateProvider';
+import { useVisibleLiveState } from '../usePlayPosition';
 
 const FADE_OUT_MS = 120;
 
 /** 1 while the pad is heard, whether it was played by hand or by the pattern. */
 export function usePadLight(padIndex: number): SharedValue<number> {
-  const liveState = useLiveState();
-  const snapshot = useIsFaceVisible() ? liveState.snapshot : null;
+  const snapshot = useVisibleLiveState()?.snapshot ?? null;
   const light = useSharedValue(0);
   useAnimatedReaction(
     () => snapshot !== null && snapshot.value[SnapshotIndex.padSeconds + padIndex] >= 0,

@@ -50,7 +50,8 @@ export function createAnalysis(core: SessionCore): Analysis {
         peakCount: OVERVIEW_PEAK_COUNT,
       }),
     );
-    if (source.chopMode === 'auto') runOnce(source, 'onsets', () => engine.detectOnsets({ audioId }));
+    if (source.chopMode === 'auto')
+      runOnce(source, 'onsets', () => engine.detectOnsets({ audioId }));
   }
 
   function synchronize(): void {

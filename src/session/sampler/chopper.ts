@@ -3,7 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SnapshotIndex, type AudioEngine } from '../../../modules/audio-engine/src';
 import { chopSource } from '../../domain/chop';
 import { addTappedMarker, moveMarker } from '../../domain/chopMarkers';
-import { BANK_NAMES, moveRegionEdge, updateSource, type RegionEdge, type SampleRegion } from '../../domain/pad';
+import {
+  BANK_NAMES,
+  moveRegionEdge,
+  updateSource,
+  type RegionEdge,
+  type SampleRegion,
+} from '../../domain/pad';
 import { findPadSource, type ChopMode, type SampleSource } from '../../domain/project';
 import type { SessionCore } from '../sessionCore';
 import type { Analysis } from './analysis';
@@ -51,7 +57,11 @@ function auditionRegion(engine: AudioEngine, source: SampleSource, region: Sampl
 }
 
 /** Previews and commits the chop of the selected pad's source. */
-export function createChopper(core: SessionCore, selection: Selection, analysis: Analysis): Chopper {
+export function createChopper(
+  core: SessionCore,
+  selection: Selection,
+  analysis: Analysis,
+): Chopper {
   const { engine, projectStore, services } = core;
   const store = createStore<ChopperState>(() => ({ draft: null, isListening: false }));
 
@@ -120,7 +130,6 @@ export function createChopper(core: SessionCore, selection: Selection, analysis:
     else closeStaleDraft();
   });
   engine.addListener('auditionEnded', () => store.setState({ isListening: false }));
-  engine.addListener('transportStopped', stopListening);
 
   return {
     ...store,
@@ -162,7 +171,9 @@ export function createChopper(core: SessionCore, selection: Selection, analysis:
       if (!preview || preview.disabledReason) return;
       const { padIndex, bankIndex } = selection.getState();
       closeDraft();
-      projectStore.applyEdit((project) => chopSource(project, padIndex, bankIndex, preview.markers));
+      projectStore.applyEdit((project) =>
+        chopSource(project, padIndex, bankIndex, preview.markers),
+      );
       selection.selectPad(preview.targets[0]);
       const discardedCount = preview.markers.length - 1 - preview.targets.length;
       if (discardedCount > 0) {

@@ -70,10 +70,7 @@ function createExcerptPicker(core: SessionCore, file: InspectedFile): ExcerptPic
     });
   }
 
-  const removeListeners = [
-    engine.addListener('auditionEnded', stopListening),
-    engine.addListener('transportStopped', stopListening),
-  ];
+  const removeListener = engine.addListener('auditionEnded', stopListening);
 
   return {
     ...store,
@@ -89,7 +86,7 @@ function createExcerptPicker(core: SessionCore, file: InspectedFile): ExcerptPic
     },
     toggleListening: () => (store.getState().isListening ? stopListening() : startListening()),
     close() {
-      removeListeners.forEach((removeListener) => removeListener());
+      removeListener();
       stopListening();
     },
   };

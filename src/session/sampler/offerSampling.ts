@@ -21,7 +21,12 @@ export async function offerSampling(
       ? 'The microphone is locked. You can still import a sound.'
       : 'Record from the microphone, or import a sound from your files.',
     choices: [
-      { label: 'RECORD', value: 'record', isPrimary: !isLocked },
+      {
+        label: 'RECORD',
+        value: 'record',
+        icon: isLocked ? 'lock' : 'microphone',
+        isPrimary: !isLocked,
+      },
       { label: 'IMPORT FILE', value: 'import', isPrimary: isLocked },
     ],
   });

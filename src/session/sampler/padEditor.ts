@@ -8,12 +8,7 @@ import {
   type RegionEdge,
 } from '../../domain/pad';
 import { erasePadHits, erasePattern, hasPadHits } from '../../domain/padPattern';
-import {
-  PAD_MODES,
-  type PadSettings,
-  type Project,
-  type ProjectEdit,
-} from '../../domain/project';
+import { PAD_MODES, type PadSettings, type Project, type ProjectEdit } from '../../domain/project';
 import type { Choice } from '../prompts';
 import type { SessionCore } from '../sessionCore';
 import type { Selection } from './selection';

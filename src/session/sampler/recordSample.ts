@@ -30,7 +30,10 @@ function startTake({ core, device, takes }: RecordingDependencies, request: Samp
   if (takes.getState().activeTakeIds.length > 0) {
     return services.showToast('Finish recording the loop first', 'notice');
   }
-  const availableSeconds = getAvailableSeconds(core, device.getState().route?.inputChannelCount ?? 1);
+  const availableSeconds = getAvailableSeconds(
+    core,
+    device.getState().route?.inputChannelCount ?? 1,
+  );
   if (availableSeconds < MIN_AVAILABLE_SECONDS) {
     return void prompts.showMessage({ ...request.heading, ...PROJECT_FULL_TEXT });
   }

@@ -22,7 +22,8 @@ type PlayheadProps = TimeAxis & {
 
 /** Follows the position that is heard, without a React render. */
 export function Playhead(props: PlayheadProps): ReactElement {
-  const { snapshotIndex, rate, minSeconds, maxSeconds, startSeconds, pointsPerSecond, width } = props;
+  const { snapshotIndex, rate, minSeconds, maxSeconds, startSeconds, pointsPerSecond, width } =
+    props;
   const { snapshot, audibleOffsetSeconds } = useLiveState();
   const positionStyle = useAnimatedStyle(() => {
     const renderedSeconds = snapshot.value[snapshotIndex];

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { colors, Display, HighlightTarget, Text, useFaceLayout } from '../../../controls';
+import { colors, Display, Text, useFaceLayout } from '../../../controls';
 import { useAudioStatus, useSession } from '../../../session/react/hooks';
 import { useSelectedSource, useStructuralSamplerValue } from '../useSampler';
 import { DisplayHeader } from './DisplayHeader';
@@ -14,12 +14,10 @@ type Size = { width: number; height: number };
 export function SampleDisplay({ width, height }: Size): ReactElement {
   const headerHeight = useFaceLayout().isShort ? 26 : 32;
   return (
-    <HighlightTarget name="waveform">
-      <Display style={{ width, height }}>
-        <DisplayHeader height={headerHeight} />
-        <DisplayBody width={width} height={height - headerHeight} />
-      </Display>
-    </HighlightTarget>
+    <Display style={{ width, height }}>
+      <DisplayHeader height={headerHeight} />
+      <DisplayBody width={width} height={height - headerHeight} />
+    </Display>
   );
 }
 
@@ -39,10 +37,20 @@ function DisplayBody(size: Size): ReactElement {
     return <Message title="Tap a pad to sample" detail="Record a sound or import a file" />;
   }
   if (status === 'failed') {
-    return <Message title="This sound is missing" detail="Tap its pad to sample a new one" isError />;
+    return (
+      <Message title="This sound is missing" detail="Tap its pad to sample a new one" isError />
+    );
   }
   if (!peaks) return <Message title="Loading the sound…" />;
-  return <WaveformEditor key={audioFile.id} {...size} audioFile={audioFile} peaks={peaks} model={model} />;
+  return (
+    <WaveformEditor
+      key={audioFile.id}
+      {...size}
+      audioFile={audioFile}
+      peaks={peaks}
+      model={model}
+    />
+  );
 }
 
 function Message(props: { title: string; detail?: string; isError?: boolean }): ReactElement {

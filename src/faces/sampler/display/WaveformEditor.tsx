@@ -104,7 +104,10 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
             <PositionSlider
               key={handle.label}
               label={handle.label}
-              x={clampToRange(convertSampleToX(viewport, handle.sample, width), { min: 0, max: width })}
+              x={clampToRange(convertSampleToX(viewport, handle.sample, width), {
+                min: 0,
+                max: width,
+              })}
               position={handle.sample / frameCount}
               valueText={`${(handle.sample / sampleRate).toFixed(3)} seconds`}
               onNudge={(direction) => nudgeHandle(handle, direction)}

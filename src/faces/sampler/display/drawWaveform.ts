@@ -35,12 +35,19 @@ function getSliceColor(slice: DisplaySlice | undefined): string {
   return slice.colorIndex === null ? DISCARDED_COLOR : palette[slice.colorIndex];
 }
 
-function fillRect(canvas: SkCanvas, color: string, ...rect: [number, number, number, number]): void {
+function fillRect(
+  canvas: SkCanvas,
+  color: string,
+  ...rect: [number, number, number, number]
+): void {
   const [x, y, width, height] = rect;
   canvas.drawRect({ x, y, width, height }, getPaint(color));
 }
 
-function drawBars(canvas: SkCanvas, { model, viewport, levels, width, height }: WaveformScene): void {
+function drawBars(
+  canvas: SkCanvas,
+  { model, viewport, levels, width, height }: WaveformScene,
+): void {
   const pitch = width / levels.length;
   const maxHeight = height - FLAG_SIZE;
   levels.forEach((level, index) => {
@@ -52,7 +59,8 @@ function drawBars(canvas: SkCanvas, { model, viewport, levels, width, height }: 
 }
 
 function drawDashedLine(canvas: SkCanvas, color: string, x: number, height: number): void {
-  for (let y = 0; y < height; y += DASH_PITCH) fillRect(canvas, color, x - 0.5, y, 1, DASH_PITCH / 2);
+  for (let y = 0; y < height; y += DASH_PITCH)
+    fillRect(canvas, color, x - 0.5, y, 1, DASH_PITCH / 2);
 }
 
 function drawFlag(canvas: SkCanvas, color: string, x: number): void {

@@ -33,7 +33,9 @@ export function getHandles(model: DisplayModel, { editor, chopper }: Sampler): H
       model.kind === 'preview'
         ? chopper.moveDraftMarker(sliceIndex, sample)
         : editor.moveMarker(padIndex, sample);
-    return [{ kind: 'marker', label: `Marker ${getPadName(padIndex)}`, sample: startSample, moveTo }];
+    return [
+      { kind: 'marker', label: `Marker ${getPadName(padIndex)}`, sample: startSample, moveTo },
+    ];
   });
   return [
     createBracket('Sample start', 'startSample'),

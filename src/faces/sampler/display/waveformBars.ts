@@ -16,7 +16,11 @@ function getPeakBetween(span: PeakSpan, startSample: number, endSample: number):
   const startIndex = Math.round((startSample - span.startSample) * peaksPerSample);
   const endIndex = Math.round((endSample - span.startSample) * peaksPerSample);
   let maximum = span.peaks[Math.min(Math.max(0, startIndex), span.peaks.length - 1)] ?? 0;
-  for (let index = Math.max(0, startIndex); index < Math.min(endIndex, span.peaks.length); index++) {
+  for (
+    let index = Math.max(0, startIndex);
+    index < Math.min(endIndex, span.peaks.length);
+    index++
+  ) {
     maximum = Math.max(maximum, span.peaks[index]);
   }
   return maximum;
@@ -37,7 +41,11 @@ export function getBarLevels(
     const startSample = convertXToSample(viewport, barIndex, barCount);
     const endSample = convertXToSample(viewport, barIndex + 1, barCount);
     const centerSample = (startSample + endSample) / 2;
-    const hasDetail = detail && centerSample >= detail.startSample && centerSample < detail.endSample;
-    return Math.min(1, gain * getPeakBetween(hasDetail ? detail : overview, startSample, endSample));
+    const hasDetail =
+      detail && centerSample >= detail.startSample && centerSample < detail.endSample;
+    return Math.min(
+      1,
+      gain * getPeakBetween(hasDetail ? detail : overview, startSample, endSample),
+    );
   });
 }
