@@ -70,8 +70,8 @@ export function createRubberFinish(color: string): KeycapFinish {
     outlineColor: '#00000055',
     highlightColor: '#ffffff99',
     litStyle: {
-      backgroundColor: '#ffffff1f',
-      boxShadow: `inset 0 0 14px #ffffffdd, 0 0 12px 1.5px ${applyOpacity(color, 0.9)}`,
+
+      boxShadow: `inset 0 0 12px #ffffffe6, 0 0 12px 1.5px ${applyOpacity(color, 0.9)}`,
     },
   };
 }

@@ -71,7 +71,7 @@ function Engraving({ edge, faceId, layout }: EngravingProps): ReactElement {
   const arrow = edge === 'bottom' ? 'triangleDown' : 'triangleUp';
   return (
     <View style={[styles.engraving, getEngravingFrame(edge, layout)]}>
-      <Icon name={arrow} size={7} color={colors.engraving} />
+      <Icon name={arrow} size={8} color={colors.engraving} />
       <Text variant="label" style={styles.engravingText}>
         {FACE_NAMES[faceId].toUpperCase()}
       </Text>
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     gap: 5,
   },
   engravingText: {
+    marginTop: -1,
     letterSpacing: 2.4,
     color: colors.engraving,
     textShadowColor: '#000000aa',

@@ -28,6 +28,7 @@ export function PromptCard({ prompt }: { prompt: Prompt }): ReactElement {
       key={action.label}
       label={action.accessibleName ?? action.label}
       text={action.label}
+      icon={action.icon}
       variant={action.isPrimary ? 'accent' : 'light'}
       onPress={() => submitAction(action)}
       style={[(isPaired || field) && styles.sharedButton, !isShort && !field && styles.tallButton]}

@@ -4,11 +4,11 @@ import type { FaceId } from '../../session/navigation';
 import type { PromptState } from '../../session/prompts';
 import { useSession } from '../../session/react/hooks';
 
-export type OpenPrompt = PromptState['prompts'][number] & { faceId?: FaceId };
+type OpenPrompt = PromptState['prompts'][number];
 
 /** The newest prompt that is not pinned to another face. */
 export function findVisiblePrompt(state: PromptState, faceId: FaceId): OpenPrompt | undefined {
-  return state.prompts.findLast((prompt: OpenPrompt) => (prompt.faceId ?? faceId) === faceId);
+  return state.prompts.findLast((prompt) => (prompt.faceId ?? faceId) === faceId);
 }
 
 export function useVisiblePrompt<Value>(select: (prompt: OpenPrompt | undefined) => Value): Value {

@@ -21,7 +21,7 @@ export const VOICE_STYLES: Record<ClickVoice, { name: string; color: string }> =
 };
 
 const LEVEL_NAMES = ['off', 'on', 'accent'];
-const LEVEL_BRIGHTNESS = [0, 0, 0.55];
+const LEVEL_BRIGHTNESS = [0, 0, 0.7];
 const HIT_SLOP = { top: 3, bottom: 3, left: 2, right: 2 };
 
 type StepCellProps = {

@@ -12,7 +12,7 @@ export const COUNT_ROW_HEIGHT = 23;
 export const VOICE_LABEL_HEIGHT = 17;
 export const LINE_GAP = 6;
 
-const TEMPO_HEIGHT_RANGE = { min: 70, max: 176 };
+const TEMPO_HEIGHT_RANGE = { min: 70, max: 164 };
 const SELECTOR_LABEL_HEIGHT = 17;
 const HINT_HEIGHT = 19;
 const SECTION_COUNT = 4;
@@ -22,7 +22,7 @@ export function getClickLayout(height: number, isShort: boolean, lineCount: numb
   const isWrapped = lineCount > 1;
   const selectorHeight = isShort ? 36 : 42;
   const rowGap = isWrapped ? 5 : isShort ? 6 : 9;
-  const sectionGap = isShort ? 6 : 12;
+  const sectionGap = isShort ? 6 : 15;
   const rowCount = lineCount * CLICK_VOICES.length;
   const fixedHeight =
     2 * (SELECTOR_LABEL_HEIGHT + selectorHeight) +
