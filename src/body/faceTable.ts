@@ -1,13 +1,17 @@
 import type { ComponentType } from 'react';
 
 import { ClickFace } from '../faces/click/ClickFace';
+import { LoopAdjustFace } from '../faces/loop-adjust/LoopAdjustFace';
 import { MasterFace } from '../faces/master/MasterFace';
+import { PerformFace } from '../faces/perform/PerformFace';
 import { SamplerFace } from '../faces/sampler/SamplerFace';
 import type { FaceId } from '../session/navigation';
 
 /** Each component fills the content area below the transport strip. */
 export const FACE_COMPONENTS: Partial<Record<FaceId, ComponentType>> = {
   sampler: SamplerFace,
+  perform: PerformFace,
+  loopAdjust: LoopAdjustFace,
   click: ClickFace,
   master: MasterFace,
 };

@@ -3,15 +3,13 @@ import { MAX_LOADED_AUDIO_BYTES } from './limits';
 import { getLoopChannelCount } from './loop';
 import type { Loop, Project } from './project';
 
-/** A loop is in memory as one mix, as long as its longest layer and as wide as its widest. */
+/** A loop is in memory as one mix, as long as its stretched take and as wide as its widest layer. */
 export function getLoadedLoopByteCount(loop: Loop): number {
-  const { layers, bpm } = loop;
+  const [{ audioFile, bpm }] = loop.layers;
   return getLoadedByteCount({
-    sampleRate: layers[0].audioFile.sampleRate,
+    ...audioFile,
     channelCount: getLoopChannelCount(loop),
-    frameCount: Math.ceil(
-      Math.max(...layers.map((layer) => (layer.audioFile.frameCount * layer.bpm) / bpm)),
-    ),
+    frameCount: Math.round((audioFile.frameCount * bpm) / loop.bpm),
   });
 }
 

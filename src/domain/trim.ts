@@ -1,5 +1,6 @@
 import { clampToRange, MIN_REGION_SAMPLES, type Range } from './limits';
 import {
+  convertTakeSampleToSeconds,
   convertTakeSampleToTicks,
   convertTicksToTakeSample,
   createUntrimmedLoop,
@@ -11,6 +12,8 @@ import type { Loop, Project } from './project';
 
 export const SNAP_MODES = ['off', 'beat', 'bar'] as const;
 export type SnapMode = (typeof SNAP_MODES)[number];
+
+export type Timeline = Pick<Project, 'timeSignature' | 'originTick'>;
 
 export type BracketName = 'start' | 'end';
 
@@ -30,8 +33,19 @@ export function getTrim(loop: Loop): Trim {
   return { start: loop.trimStartSample, end: loop.trimEndSample };
 }
 
+/** Where the samples from `trim.start` to `trim.end` are in the mix that plays. */
+export function getLoopRegion(
+  loop: Loop,
+  trim: Trim,
+): { startSeconds: number; endSeconds: number } {
+  return {
+    startSeconds: convertTakeSampleToSeconds(loop, trim.start),
+    endSeconds: convertTakeSampleToSeconds(loop, trim.end),
+  };
+}
+
 /** The beats or bars that passed while the take was recorded, from the barline before its start. */
-export function getSampleGrid(project: Project, loop: Loop, unit: 'beat' | 'bar'): SampleGrid {
+export function getSampleGrid(project: Timeline, loop: Loop, unit: 'beat' | 'bar'): SampleGrid {
   const { ticksPerBar, ticksPerBeat } = getMeter(project.timeSignature);
   const barlineTick = getBarStartTick(loop.startTick, project.originTick, ticksPerBar);
   return {
@@ -90,7 +104,7 @@ export function nudgeBracket(
 }
 
 /** The region's length: exactly a whole number of beats when it is less than a sample from one. */
-export function getTrimTicks(project: Project, loop: Loop, trim: Trim): number {
+export function getTrimTicks(project: Timeline, loop: Loop, trim: Trim): number {
   const { ticksPerBeat } = getMeter(project.timeSignature);
   const ticks = convertTakeSampleToTicks(loop, trim.end - trim.start);
   const beatTicks = Math.round(ticks / ticksPerBeat) * ticksPerBeat;

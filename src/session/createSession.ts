@@ -3,6 +3,8 @@ import { pollInBackground } from './device/backgroundPolling';
 import { createDevice } from './device/createDevice';
 import { createHapticPlayer, keepAwakeWhilePlaying } from './device/screenAndHaptics';
 import { createHistory } from './history';
+import { createLooper } from './looper/createLooper';
+import { createLoopAdjust } from './looper/loopAdjust';
 import { createTempo } from './looper/tempo';
 import { createTransport } from './looper/transport';
 import { createSampler } from './sampler/createSampler';
@@ -19,6 +21,7 @@ export function createSession(services: Services) {
   const takes = createTakes(core, device);
   const transport = createTransport(core);
   const tempo = createTempo(core, takes);
+  const looperContext = { ...core, device, takes, transport, tempo };
   const history = createHistory(core, takes);
   pollInBackground(core, device, takes);
   keepAwakeWhilePlaying(core, takes);
@@ -29,6 +32,8 @@ export function createSession(services: Services) {
     takes,
     transport,
     tempo,
+    looper: createLooper(looperContext),
+    loopAdjust: createLoopAdjust(looperContext),
     history,
     playHaptic: createHapticPlayer(services, takes),
     sampler: createSampler(core, device, takes),

@@ -1,7 +1,9 @@
 import { useSelector } from '@xstate/react';
 import { useStore } from 'zustand';
 
+import type { Loop } from '../../domain/project';
 import { useProject, useSession } from '../react/hooks';
+import { getTrackState, type TrackState } from './trackMachine';
 
 export function useIsPlaying(): boolean {
   return useSelector(useSession().transport.actor, (snapshot) => snapshot.matches('playing'));
@@ -12,4 +14,18 @@ export function useDisplayedBpm(): number {
   const pendingBpm = useStore(useSession().tempo, (state) => state.pendingBpm);
   const bpm = useProject((project) => project.bpm);
   return pendingBpm ?? bpm;
+}
+
+export function useTrackState(trackIndex: number): TrackState {
+  return useSelector(useSession().looper.tracks[trackIndex], getTrackState);
+}
+
+export function useLoop(trackIndex: number): Loop | null {
+  return useProject((project) => project.tracks[trackIndex].loop);
+}
+
+/** Whether a take needs the microphone and the player has denied it. */
+export function useIsRecordingLocked(): boolean {
+  const isDenied = useStore(useSession().device, (state) => state.permission === 'denied');
+  return useProject((project) => project.recordSource !== 'pads') && isDenied;
 }

@@ -1,0 +1,41 @@
+import { SnapshotIndex } from '../../../modules/audio-engine/src';
+import { getLoadedByteCount } from '../../domain/audioFile';
+import { getAvailableByteCount } from '../../domain/memory';
+import type { LooperContext } from './looperContext';
+
+export const MEMORY_FULL_MESSAGE = 'This project holds its 768 MB of audio. Clear a loop or a pad.';
+
+export function needsInput({ projectStore }: LooperContext): boolean {
+  return projectStore.getProject().recordSource !== 'pads';
+}
+
+/** The memory that a stereo recording of this duration occupies. */
+export function getTakeByteCount({ engine }: LooperContext, seconds: number): number {
+  const sampleRate = engine.readSnapshot()[SnapshotIndex.sampleRate];
+  return getLoadedByteCount({
+    sampleRate,
+    channelCount: 2,
+    frameCount: Math.ceil(seconds * sampleRate),
+  });
+}
+
+/** What is left of the project's audio limit, after the take that is being recorded. */
+export function getFreeTakeByteCount(context: LooperContext): number {
+  const takeSeconds = context.engine.readSnapshot()[SnapshotIndex.takeSeconds];
+  const availableByteCount = getAvailableByteCount(context.projectStore.getProject());
+  return availableByteCount - getTakeByteCount(context, takeSeconds);
+}
+
+/** Whether a take that needs `byteCount` more memory may start now. Tells the player why not. */
+export function checkTakeCanStart(context: LooperContext, byteCount: number): boolean {
+  const { tempo, services } = context;
+  if (tempo.isChanging()) {
+    services.showToast('Wait for the tempo change to finish', 'notice');
+    return false;
+  }
+  if (byteCount > 0 && byteCount > getFreeTakeByteCount(context)) {
+    services.showToast(MEMORY_FULL_MESSAGE, 'error');
+    return false;
+  }
+  return true;
+}

@@ -1,0 +1,44 @@
+import type { TakeCancelReason } from '../../../modules/audio-engine/src';
+import { MAX_LOOP_BARS } from '../../domain/limits';
+import type { TakeEndReason } from '../../domain/take';
+import type { LooperContext } from './looperContext';
+import { needsInput } from './recordingChecks';
+
+// The player asked for the other reasons, or they concern storage, which `takes` reports.
+const END_NOTICES: Partial<Record<TakeEndReason, string>> = {
+  lengthLimit: `reached ${MAX_LOOP_BARS} bars and closed`,
+  streamStopped: 'was interrupted. The take is kept.',
+};
+
+const CANCEL_NOTICES: Partial<Record<TakeCancelReason, string>> = {
+  noAudio: 'ended before anything was recorded',
+  busy: 'has to wait for the running take to end',
+};
+
+export function showEndNotice(
+  { services }: LooperContext,
+  trackIndex: number,
+  reason: TakeEndReason,
+): void {
+  const notice = END_NOTICES[reason];
+  if (notice) services.showToast(`Loop ${trackIndex + 1} ${notice}`, 'notice');
+}
+
+export function showCancelNotice(
+  { services }: LooperContext,
+  trackIndex: number,
+  reason: TakeCancelReason,
+): void {
+  const notice = CANCEL_NOTICES[reason];
+  if (notice) services.showToast(`Loop ${trackIndex + 1} ${notice}`, 'notice');
+}
+
+/** A toast rather than a prompt, which would cover the pad that ends the take. */
+export function showHeadphoneNoticeOnce(context: LooperContext): void {
+  const { device, settings, services } = context;
+  const { route } = device.getState();
+  const hearsSpeaker = route?.inputKind === 'builtIn' && route.outputKind === 'speaker';
+  if (!hearsSpeaker || !needsInput(context) || settings.getState().headphoneNoticeShown) return;
+  settings.setState({ headphoneNoticeShown: true });
+  services.showToast('Headphones keep the click and other loops out of the recording', 'notice');
+}
