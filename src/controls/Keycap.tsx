@@ -70,7 +70,6 @@ export function createRubberFinish(color: string): KeycapFinish {
     outlineColor: '#00000055',
     highlightColor: '#ffffff99',
     litStyle: {
-
       boxShadow: `inset 0 0 12px #ffffffe6, 0 0 12px 1.5px ${applyOpacity(color, 0.9)}`,
     },
   };

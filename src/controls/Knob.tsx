@@ -12,6 +12,8 @@ import { ValueReadout } from './ValueReadout';
 export type KnobProps = AdjustableProps & {
   /** The printed name; `label` in capitals by default. */
   caption?: string;
+  /** Replaces the printed value. Typing and the screen reader keep the parameter's own. */
+  valueText?: string;
   /** `metal` is the large dial; a readout below it includes the unit. */
   variant?: 'dark' | 'metal';
   /** The diameter including the scale. */
@@ -39,6 +41,10 @@ export function Knob(props: KnobProps): ReactElement {
     useAdjustable(props, travel);
   const tickIndex = Math.round(position * (tickCount - 1));
   const originTickIndex = parameter.isBipolar ? (tickCount - 1) / 2 : 0;
+  const formattedValue =
+    variant === 'metal' && readout === 'below'
+      ? formatValueWithUnit(parameter, displayedValue)
+      : parameter.formatValue(displayedValue);
   const capSize = Math.round(size * CAP_SIZE_RATIO);
   const capShape = { width: capSize, height: capSize, borderRadius: capSize / 2 };
   return (
@@ -70,11 +76,7 @@ export function Knob(props: KnobProps): ReactElement {
       <ValueReadout
         label={label}
         caption={props.caption ?? label.toUpperCase()}
-        valueText={
-          variant === 'metal' && readout === 'below'
-            ? formatValueWithUnit(parameter, displayedValue)
-            : parameter.formatValue(displayedValue)
-        }
+        valueText={props.valueText ?? formattedValue}
         onPress={requestTypedValue}
         style={readout === 'right' ? styles.sideReadout : { marginTop: -size * readoutOverlap }}
       />

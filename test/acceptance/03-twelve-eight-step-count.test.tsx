@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../support/appHarness';
+import { findAttackFrames } from '../support/signals';
+
+const STEP_FRAMES = 12_000; // An eighth note at 120 BPM and 48 kHz.
+
+async function selectTwelveEight() {
+  const app = await renderApp();
+  await app.turnToFace('Sampler');
+  await app.turnToFace('Click');
+  await app.press('12/8', 'radio');
+  await app.press('1/8', 'radio');
+  return app;
+}
+
+describe('12/8 step count', () => {
+  test('the grid shows 12 steps in each row', async () => {
+    await selectTwelveEight();
+
+    const stepCounts = ['Kick', 'Snare', 'Hat'].map(
+      (voice) => screen.getAllByRole('button', { name: new RegExp(`^${voice} step`) }).length,
+    );
+
+    expect(stepCounts).toEqual([12, 12, 12]);
+  });
+
+  test('the bar lasts 12 steps', async () => {
+    const app = await selectTwelveEight();
+    await app.press('Hat step 11, off');
+    const startFrame = app.soundCard.getFrame();
+
+    await app.press('Play');
+    await app.processFrames(14 * STEP_FRAMES);
+
+    const output = app.soundCard.getOutput(startFrame, startFrame + 13 * STEP_FRAMES);
+    const soundingSteps = findAttackFrames(output, 0.005, 2000).map((frame) =>
+      Math.round(frame / STEP_FRAMES),
+    );
+    expect(soundingSteps).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 10, 12]);
+  });
+});
