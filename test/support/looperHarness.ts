@@ -1,0 +1,101 @@
+import fs from 'node:fs';
+
+import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
+import { createEngineHarness } from './engineHarness';
+import { createSignal } from './signals';
+import { decodeWav } from './wav';
+
+export const BEAT_TICKS = 1440;
+export const BAR_TICKS = 4 * BEAT_TICKS;
+/** At 120 BPM and 48 kHz, the harness's defaults. */
+export const BEAT_FRAMES = 24_000;
+export const BAR_FRAMES = 4 * BEAT_FRAMES;
+/** Every fade is over after this many frames: 5 ms. */
+export const FADE_FRAMES = 240;
+
+export const TAKE_DIRECTORY = 'documents/projects/project';
+
+export function createImpulse(frameCount, impulseFrame = 0) {
+  return createSignal(frameCount, (frame) => (frame === impulseFrame ? 0.5 : 0));
+}
+
+/** An engine harness with defaults for the looper's commands, which it sends for track 0. */
+export function createLooperHarness(options = {}) {
+  const harness = createEngineHarness(options);
+  const { engine } = harness;
+
+  const getDestination = (takeId) => ({ takeId, projectId: 'project', directory: TAKE_DIRECTORY });
+  const getTakePath = (fileName) => harness.resolvePath(`${TAKE_DIRECTORY}/${fileName}`);
+
+  /** The `setLoop` command for one bar of `audioId`, at the harness's tempo. */
+  function createSetLoop(audioId, { trackIndex = 0, ...overrides } = {}) {
+    const bpm = options.bpm ?? 120;
+    const defaults = { bpm, startSeconds: 0, anchorTick: 0, periodTicks: BAR_TICKS };
+    return { type: 'setLoop', trackIndex, loop: { audioId, ...defaults, ...overrides } };
+  }
+
+  function setLoop(audioId, overrides) {
+    engine.sendBatch([createSetLoop(audioId, overrides)]);
+  }
+
+  function getTake(takeId = 'take') {
+    return harness.getEvents('takeFinished').find(({ take }) => take.takeId === takeId)?.take;
+  }
+
+  return {
+    ...harness,
+    createSetLoop,
+    setLoop,
+    getTake,
+    getTakePath,
+
+    async loadLoop(audioId, samples, overrides) {
+      await harness.loadSamples(audioId, [samples]);
+      setLoop(audioId, overrides);
+    },
+    setMuted(isMuted, trackIndex = 0) {
+      engine.setTrack({ trackIndex, gainDb: 0, isMuted });
+    },
+    armTrack({ takeId = 'take', ...overrides } = {}) {
+      const defaults = { trackIndex: 0, quantizeTicks: BAR_TICKS, lengthTicks: null };
+      engine.armTrack({ ...getDestination(takeId), ...defaults, maxByteCount: 1e9, ...overrides });
+    },
+    startOverdub({ takeId = 'take', ...overrides } = {}) {
+      const defaults = { trackIndex: 0, loopId: 'loop', mixAudioId: 'mix' };
+      engine.startOverdub({ ...getDestination(takeId), ...defaults, ...overrides });
+    },
+    captureLoop({ takeId = 'take', ...overrides } = {}) {
+      const defaults = { trackIndex: 0, lengthTicks: BAR_TICKS };
+      engine.captureLoop({ ...getDestination(takeId), ...defaults, ...overrides });
+    },
+    recordSample({ takeId = 'take', ...overrides } = {}) {
+      engine.recordSample({ ...getDestination(takeId), padIndex: 0, maxSeconds: 60, ...overrides });
+    },
+    endTake: (takeId = 'take') => engine.endTake({ takeId }),
+
+    /** Replaces a finished loop take with its loaded file, as the app does. */
+    adoptTake(takeId = 'take') {
+      const { trackIndex, bpm, startTick, lengthTicks } = getTake(takeId);
+      setLoop(takeId, { trackIndex, bpm, anchorTick: startTick, periodTicks: lengthTicks });
+    },
+    async recoverTakes() {
+      return (await harness.finishJob(engine.recoverTakes({ directory: TAKE_DIRECTORY }))).takes;
+    },
+
+    processUntil: (frame) => harness.processFrames(frame - harness.getFrame()),
+    /** Renders as far as needed and returns the output of these frames. */
+    renderOutput(startFrame, endFrame, channelIndex = 0) {
+      harness.processFrames(endFrame + LIMITER_DELAY_FRAMES - harness.getFrame());
+      return harness.getOutput(startFrame, endFrame, channelIndex);
+    },
+    /** The channels of a take's WAV file. */
+    readTake(takeId = 'take') {
+      harness.settle();
+      return decodeWav(fs.readFileSync(getTakePath(`${takeId}.wav`))).channels;
+    },
+    listTakeFiles() {
+      harness.settle();
+      return fs.existsSync(getTakePath('')) ? fs.readdirSync(getTakePath('')).sort() : [];
+    },
+  };
+}
