@@ -14,7 +14,7 @@ export function getGridLines(
   const stride = 2 ** Math.max(0, Math.ceil(Math.log2(minSpacing / spacing)));
   const firstIndex = (viewport.startSample - 0.5 - grid.firstSample) / grid.intervalSamples;
   const lines: GridLine[] = [];
-  for (let index = Math.ceil(firstIndex / stride) * stride; ; index += stride) {
+  for (let index = Math.max(0, Math.ceil(firstIndex / stride) * stride); ; index += stride) {
     const sample = Math.round(grid.firstSample + index * grid.intervalSamples);
     const x = convertSampleToX(viewport, sample, width);
     if (x > width + 0.5) return lines;
