@@ -4,6 +4,7 @@ import { ClickFace } from '../faces/click/ClickFace';
 import { LoopAdjustFace } from '../faces/loop-adjust/LoopAdjustFace';
 import { MasterFace } from '../faces/master/MasterFace';
 import { PerformFace } from '../faces/perform/PerformFace';
+import { ProjectsFace } from '../faces/projects/ProjectsFace';
 import { SamplerFace } from '../faces/sampler/SamplerFace';
 import type { FaceId } from '../session/navigation';
 
@@ -13,5 +14,6 @@ export const FACE_COMPONENTS: Partial<Record<FaceId, ComponentType>> = {
   perform: PerformFace,
   loopAdjust: LoopAdjustFace,
   click: ClickFace,
+  projects: ProjectsFace,
   master: MasterFace,
 };

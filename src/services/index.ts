@@ -54,6 +54,8 @@ export type Services = {
   triggerHaptic(kind: 'tick' | 'impact'): void;
   setKeepAwake(isAwake: boolean): void;
   createUuid(): string;
+  /** Resolves after pending touches and frames have run. On Android a timer waits a whole frame. */
+  waitForIdle(): Promise<void>;
   /** Writes to the device's local log. */
   logError(error: unknown): void;
 };

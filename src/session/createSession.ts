@@ -5,6 +5,9 @@ import { createHapticPlayer, keepAwakeWhilePlaying } from './device/screenAndHap
 import { createHistory } from './history';
 import { createLooper } from './looper/createLooper';
 import { createLoopAdjust } from './looper/loopAdjust';
+import { createAutosave } from './library/autosave';
+import { createLibrary } from './library/createLibrary';
+import { createLibraryStore } from './library/libraryStore';
 import { createTempo } from './looper/tempo';
 import { createTransport } from './looper/transport';
 import { createSampler } from './sampler/createSampler';
@@ -18,7 +21,10 @@ export function createSession(services: Services) {
   const closeController = new AbortController();
   const core = createSessionCore(services, closeController.signal);
   const device = createDevice(core);
-  const takes = createTakes(core, device);
+  const libraryStore = createLibraryStore();
+  const autosave = createAutosave(core, libraryStore);
+  const takes = createTakes(core, device, autosave);
+  const library = createLibrary(core, { takes, autosave, library: libraryStore });
   const transport = createTransport(core);
   const tempo = createTempo(core, takes);
   const looperContext = { ...core, device, takes, transport, tempo };
@@ -30,6 +36,7 @@ export function createSession(services: Services) {
     ...core,
     device,
     takes,
+    library,
     transport,
     tempo,
     looper: createLooper(looperContext),
@@ -39,7 +46,10 @@ export function createSession(services: Services) {
     sampler: createSampler(core, device, takes),
     /** Rejects when the app cannot run; it may then be called again. */
     async start(): Promise<void> {
+      await library.loadLibrary();
       await device.startDevice();
+      await library.openLastProject();
+      await takes.refreshFreeStorage();
     },
     close(): void {
       closeController.abort();

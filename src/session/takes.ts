@@ -2,11 +2,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { SnapshotIndex, type TakeDestination } from '../../modules/audio-engine/src';
 import { addTake } from '../domain/addTake';
+import { formatByteCount } from '../domain/byteCount';
+import { MAX_LOADED_AUDIO_BYTES } from '../domain/limits';
 import { getLoopAudioId } from '../domain/loop';
 import type { Project } from '../domain/project';
-import type { FinishedTake } from '../domain/take';
+import { parseProject } from '../domain/projectSchema';
+import type { FinishedTake, TakeEndReason } from '../domain/take';
 import { getProjectDirectory } from '../storage/paths';
 import type { Device } from './device/createDevice';
+import type { Autosave } from './library/autosave';
+import { describeError } from './library/describeError';
+import { createStorageWarning } from './library/storageWarning';
 import type { SessionCore } from './sessionCore';
 
 /** Takes from `beginTake` until they are in the project or cancelled, oldest first. */
@@ -21,8 +27,19 @@ export type Takes = StoreApi<TakesState> & {
   /** Registers a take, whose destination the caller must send to the engine. */
   beginTake(): TakeDestination;
   discardTake(takeId: string): void;
+  /** Ends each active take on its next boundary, and resolves when none is active. */
+  endAllTakes(): Promise<void>;
   /** Stops the transport and resolves when every active take is in the project or cancelled. */
   finishAllTakes(): Promise<void>;
+  /** Adopts the takes that an earlier run left in the open project's directory. */
+  recoverTakes(): Promise<void>;
+  /** Measures the free storage on which the warning before a take is based. */
+  refreshFreeStorage(): Promise<void>;
+};
+
+const END_NOTICES: Partial<Record<TakeEndReason, string>> = {
+  diskError: 'Storage is full. The recording ended and is kept.',
+  memoryLimit: `The project is full (${formatByteCount(MAX_LOADED_AUDIO_BYTES)}). The recording ended and is kept.`,
 };
 
 /** The ID under which the engine holds a take that it has just finished. */
@@ -32,9 +49,12 @@ function getLoadedAudioId(project: Project, take: FinishedTake): string {
 }
 
 /** The one path by which recordings of every kind enter the project. */
-export function createTakes(core: SessionCore, device: Device): Takes {
-  const { services, engine, projectStore, audioCache } = core;
+export function createTakes(core: SessionCore, device: Device, autosave: Autosave): Takes {
+  const { services, engine, projectStore, audioCache, prompts } = core;
   const store = createStore<TakesState>(() => ({ activeTakeIds: [] }));
+  const storageWarning = createStorageWarning(core);
+
+  const isActive = (takeId: string): boolean => store.getState().activeTakeIds.includes(takeId);
 
   function deactivateTake(takeId: string): void {
     store.setState(({ activeTakeIds }) => ({
@@ -43,29 +63,100 @@ export function createTakes(core: SessionCore, device: Device): Takes {
   }
 
   function adoptTake(take: FinishedTake): void {
-    const nextProject = addTake(projectStore.getProject(), take);
-    if (take.sampleRate === engine.readSnapshot()[SnapshotIndex.sampleRate]) {
-      audioCache.markLoaded(getLoadedAudioId(nextProject, take));
-    }
-    projectStore.applyEdit(() => nextProject);
+    projectStore.applyEdit((project) => addTake(project, take));
+    autosave.saveAdoptedTake(take.takeId);
   }
 
-  engine.addListener('takeCancelled', ({ takeId }) => deactivateTake(takeId));
+  function handleFinishedTake(take: FinishedTake): void {
+    if (take.sampleRate === engine.readSnapshot()[SnapshotIndex.sampleRate]) {
+      audioCache.markLoaded(getLoadedAudioId(addTake(projectStore.getProject(), take), take));
+    }
+    adoptTake(take);
+    const notice = END_NOTICES[take.endReason];
+    if (notice) services.showToast(notice, 'error');
+    void storageWarning.refreshFreeStorage();
+  }
+
+  async function recoverTakes(): Promise<void> {
+    const directory = getProjectDirectory(projectStore.getProject().id);
+    const { takes } = await engine.recoverTakes({ directory });
+    const previousProject = projectStore.getProject();
+    for (const take of takes.filter(({ takeId }) => !isActive(takeId))) {
+      try {
+        // A damaged manifest must not yield a project that can be saved but not opened.
+        parseProject(addTake(projectStore.getProject(), take));
+        adoptTake(take);
+      } catch (error) {
+        services.logError(error);
+      }
+    }
+    if (projectStore.getProject() === previousProject) return;
+    services.showToast('Recovered your last recording', 'notice');
+  }
+
+  /** A take is recoverable only in a project that the database knows. */
+  async function ensureStored(): Promise<boolean> {
+    try {
+      if (!autosave.isStored()) await autosave.saveNow();
+      return true;
+    } catch (error) {
+      const title = 'Recording needs a saved project';
+      void prompts.showMessage({ title, message: describeError(error) });
+      return false;
+    }
+  }
+
+  async function prepareToRecord(needsInput: boolean): Promise<boolean> {
+    if (needsInput && !(await device.requireInput())) return false;
+    return (await ensureStored()) && storageWarning.confirmRecording();
+  }
+
+  function endAllTakes(): Promise<void> {
+    store.getState().activeTakeIds.forEach((takeId) => engine.endTake({ takeId }));
+    return new Promise((resolve) => {
+      const resolveWhenFinished = (): void => {
+        if (store.getState().activeTakeIds.length > 0) return;
+        unsubscribe();
+        resolve();
+      };
+      const unsubscribe = store.subscribe(resolveWhenFinished);
+      resolveWhenFinished();
+    });
+  }
+
+  // From here on there is audio to lose, and only a listed project can be found again.
+  engine.addListener('recordingStarted', autosave.markListed);
+  engine.addListener('takeCancelled', ({ takeId, reason }) => {
+    if (reason === 'diskError') services.showToast('Could not record. Is storage full?', 'error');
+    deactivateTake(takeId);
+  });
   engine.addListener('takeFinished', ({ take }) => {
-    if (store.getState().activeTakeIds.includes(take.takeId)) adoptTake(take);
+    if (isActive(take.takeId)) handleFinishedTake(take);
     deactivateTake(take.takeId);
   });
 
   return {
     ...store,
+    endAllTakes,
+    recoverTakes,
+    refreshFreeStorage: storageWarning.refreshFreeStorage,
     runWhenReadyToRecord(needsInput, startRecording) {
-      if (!needsInput || device.getState().isInputOpen) return startRecording();
-      device.requireInput().then((isOpen) => isOpen && startRecording(), services.logError);
+      const isInputReady = !needsInput || device.getState().isInputOpen;
+      if (isInputReady && autosave.isStored() && !storageWarning.isDue()) {
+        startRecording();
+        void storageWarning.checkAfterArming();
+      } else {
+        prepareToRecord(!isInputReady)
+          .then((isReady) => isReady && startRecording())
+          .catch(services.logError);
+      }
     },
     beginTake() {
       const takeId = services.createUuid();
       const projectId = projectStore.getProject().id;
       store.setState(({ activeTakeIds }) => ({ activeTakeIds: [...activeTakeIds, takeId] }));
+      // Recovery adds the take to the stored project, which must have the present tempo and tracks.
+      autosave.requestSave();
       return { takeId, projectId, directory: getProjectDirectory(projectId) };
     },
     discardTake(takeId) {
@@ -74,16 +165,7 @@ export function createTakes(core: SessionCore, device: Device): Takes {
     },
     finishAllTakes() {
       engine.stop();
-      store.getState().activeTakeIds.forEach((takeId) => engine.endTake({ takeId }));
-      return new Promise((resolve) => {
-        const resolveWhenFinished = (): void => {
-          if (store.getState().activeTakeIds.length > 0) return;
-          unsubscribe();
-          resolve();
-        };
-        const unsubscribe = store.subscribe(resolveWhenFinished);
-        resolveWhenFinished();
-      });
+      return endAllTakes();
     },
   };
 }

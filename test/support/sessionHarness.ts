@@ -34,6 +34,7 @@ function createTestServices(hardware, system, log) {
     triggerHaptic: (kind) => log.haptics.push(kind),
     setKeepAwake: (isAwake) => log.keepAwakeValues.push(isAwake),
     createUuid: randomUUID,
+    waitForIdle: () => waitForNextTask(),
     logError: (error) => log.errors.push(error),
   };
 }

@@ -1,0 +1,67 @@
+import { Mutex } from 'async-mutex';
+
+import type { Task } from '../../export/task';
+import type { StoredProject } from '../../storage/encodeProject';
+import type { Repository } from '../../storage/repository';
+import type { PromptText } from '../prompts';
+import type { SessionCore } from '../sessionCore';
+import type { Takes } from '../takes';
+import type { Autosave } from './autosave';
+import { describeError, isCancellation } from './describeError';
+import type { LibraryStore } from './libraryStore';
+
+export type LibraryParts = { takes: Takes; autosave: Autosave; library: LibraryStore };
+
+/** What the operations on projects share. */
+export type LibraryContext = SessionCore &
+  LibraryParts & {
+    repository: Repository;
+    /**
+     * Runs `operation` after all earlier ones. A failure is shown under `failureTitle` and, like a
+     * cancellation, resolves with null.
+     */
+    runOperation<Result>(
+      failureTitle: string,
+      operation: () => Promise<Result>,
+    ): Promise<Result | null>;
+    /** Shows a progress prompt with CANCEL while `action` runs. */
+    runTask<Result>(prompt: PromptText, action: (task: Task) => Promise<Result>): Promise<Result>;
+    /** Rejects when the project is missing or damaged. */
+    readProject(projectId: string): Promise<StoredProject>;
+    isOpen(projectId: string): boolean;
+  };
+
+export function createLibraryContext(
+  core: SessionCore,
+  parts: LibraryParts,
+  repository: Repository,
+): LibraryContext {
+  const { services, prompts, projectStore } = core;
+  const mutex = new Mutex();
+
+  return {
+    ...core,
+    ...parts,
+    repository,
+    async runOperation(failureTitle, operation) {
+      try {
+        return await mutex.runExclusive(operation);
+      } catch (error) {
+        if (isCancellation(error)) return null;
+        services.logError(error);
+        void prompts.showMessage({ title: failureTitle, message: describeError(error) });
+        return null;
+      }
+    },
+    runTask: (prompt, action) =>
+      prompts.runWithProgress(prompt, (progress) => action({ ...progress, services })),
+    async readProject(projectId) {
+      const openProject = parts.autosave.getOpenProject();
+      if (openProject?.project.id === projectId) return openProject;
+      const storedProject = await repository.loadProject(projectId);
+      if (!storedProject) throw new Error(`No project has projectId (${projectId})`);
+      return storedProject;
+    },
+    isOpen: (projectId) => projectId === projectStore.getProject().id,
+  };
+}

@@ -1,0 +1,42 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ProjectSummary } from '../../domain/projectSummary';
+import type { StoredProject } from '../../storage/encodeProject';
+
+export type LibraryState = {
+  /** Most recently changed first. */
+  projects: readonly ProjectSummary[];
+  /** Not among `projects` while it is a new project that has never been changed. */
+  selectedProjectId: string | null;
+  /** Why the last save failed, until one succeeds. */
+  saveFailure: 'storageFull' | 'error' | null;
+};
+
+export type LibraryStore = StoreApi<LibraryState> & {
+  getNames(): string[];
+  /** Puts a project that has just been written at the top of the list. */
+  listProject(storedProject: StoredProject): void;
+  unlistProject(projectId: string): void;
+};
+
+export function createLibraryStore(): LibraryStore {
+  const store = createStore<LibraryState>(() => ({
+    projects: [],
+    selectedProjectId: null,
+    saveFailure: null,
+  }));
+
+  function getOtherProjects(projectId: string): ProjectSummary[] {
+    return store.getState().projects.filter(({ id }) => id !== projectId);
+  }
+
+  return {
+    ...store,
+    getNames: () => store.getState().projects.map(({ name }) => name),
+    listProject({ project: { id, name, bpm, colorIndex }, updatedAt, thumbnail }) {
+      const summary: ProjectSummary = { id, name, bpm, colorIndex, updatedAt, thumbnail };
+      store.setState({ projects: [summary].concat(getOtherProjects(id)) });
+    },
+    unlistProject: (projectId) => store.setState({ projects: getOtherProjects(projectId) }),
+  };
+}

@@ -1,0 +1,143 @@
+import JSZip from 'jszip';
+import fs from 'node:fs';
+
+import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
+import { addTake } from '../../src/domain/addTake';
+import { updateAt } from '../../src/domain/arrays';
+import { convertTicksToSeconds, getMeter } from '../../src/domain/musicalTime';
+import { assignSource, createSampleSource } from '../../src/domain/pad';
+import { getAudioFilePath, getProjectDirectory } from '../../src/storage/paths';
+import { startSessionHarness } from './sessionHarness';
+import { createNoise } from './signals';
+import { decodeWav, encodeWav } from './wav';
+
+/** At 120 BPM, 4/4 and 48 kHz. */
+export const BAR_FRAMES = 96_000;
+export const BAR_TICKS = 5760;
+
+/** Writes `channels` into the open project's directory. */
+export function writeAudioFile(harness, id, channels, sampleRate = 48_000) {
+  const path = harness.resolvePath(getAudioFilePath(harness.getProject().id, id));
+  fs.writeFileSync(path, encodeWav(channels, sampleRate));
+  return { id, sampleRate, channelCount: channels.length, frameCount: channels[0].length };
+}
+
+export async function applyEdit(harness, changes) {
+  const edit = typeof changes === 'function' ? changes : (project) => ({ ...project, ...changes });
+  harness.session.projectStore.applyEdit(edit);
+  await harness.settle();
+}
+
+/** Adds a loop without recording it. `createChannels(frameCount)` defaults to quiet noise. */
+export async function addLoop(harness, trackIndex, options = {}) {
+  const { bpm, timeSignature } = harness.getProject();
+  const { barCount = 1, startTick = 0, sampleRate = 48_000, id = `loop${trackIndex}` } = options;
+  const { createChannels = (count) => [createNoise(trackIndex, count, 0.1)] } = options;
+  const lengthTicks = barCount * getMeter(timeSignature).ticksPerBar;
+  const frameCount = Math.ceil(convertTicksToSeconds(lengthTicks, bpm) * sampleRate);
+  const format = writeAudioFile(harness, id, createChannels(frameCount), sampleRate);
+  const take = { ...format, kind: 'loop', takeId: id, trackIndex, bpm, startTick, lengthTicks };
+  await applyEdit(harness, (project) => addTake(project, take));
+}
+
+/** Puts `samples` on a pad, with changes to its default settings. */
+export async function addPad(harness, padIndex, samples = createNoise(9, 4800, 0.1), settings) {
+  const source = createSampleSource(
+    writeAudioFile(harness, `pad${padIndex}`, [samples]),
+    'file',
+    'hit.wav',
+  );
+  await applyEdit(harness, (project) => {
+    const { pads, ...rest } = assignSource(project, padIndex, source, 0);
+    const applySettings = (pad) => ({ ...pad, settings: { ...pad.settings, ...settings } });
+    return { ...rest, pads: updateAt(pads, padIndex, applySettings) };
+  });
+}
+
+/** One hit on each of `ticks`. */
+export function addPattern(harness, padIndex, ticks, lengthTicks = BAR_TICKS) {
+  const hits = ticks.map((tick) => ({ padIndex, tick, durationTicks: 360 }));
+  return applyEdit(harness, { pattern: { startTick: 0, lengthTicks, hits } });
+}
+
+/** Names the open project and saves it. */
+export async function saveWithName(harness, name) {
+  harness.session.projectStore.applyUntrackedEdit((project) => ({ ...project, name }));
+  await harness.finishTask(harness.session.library.saveProject());
+  return harness.getProject();
+}
+
+/** A session whose open project, "Song", is saved and has a loop, a pad and a pattern. */
+export async function startWithSong(options) {
+  const harness = await startSessionHarness(options);
+  await addLoop(harness, 0);
+  await addPad(harness, 2);
+  await addPattern(harness, 2, [0, 2160]);
+  await saveWithName(harness, 'Song');
+  return harness;
+}
+
+/** Ends the session without any further write, and starts another on the same data. */
+export function relaunch(harness, options) {
+  harness.close();
+  return startSessionHarness({ ...options, dataDirectory: harness.dataDirectory });
+}
+
+/** Plays the open project from 1:1, after any gain ramp has ended, and returns the left output. */
+export async function playProject(harness, frameCount = BAR_FRAMES) {
+  await harness.processFrames(9600);
+  const startFrame = harness.getFrame();
+  harness.session.engine.play();
+  await harness.processFrames(frameCount + LIMITER_DELAY_FRAMES);
+  harness.session.engine.stop();
+  await harness.processFrames(9600);
+  return harness.getOutput(startFrame, startFrame + frameCount);
+}
+
+/** Runs a library operation, answering its prompt with the button `label` and `text`. */
+export async function answerOperation(harness, operation, label, text) {
+  await harness.answerPrompt(label, text);
+  return harness.finishTask(operation);
+}
+
+export function getProjectNames(harness) {
+  return harness.session.library.getState().projects.map(({ name }) => name);
+}
+
+/** Null when the directory does not exist. */
+export function listProjectFiles(harness, projectId = harness.getProject().id) {
+  const directory = harness.resolvePath(getProjectDirectory(projectId));
+  return fs.existsSync(directory) ? fs.readdirSync(directory).sort() : null;
+}
+
+/** The entries of a zip by name, with their checksums verified. */
+export async function readZip(bytes) {
+  const zip = await JSZip.loadAsync(bytes, { checkCRC32: true });
+  const files = Object.values(zip.files);
+  const contents = await Promise.all(files.map((file) => file.async('nodebuffer')));
+  return Object.fromEntries(files.map(({ name }, index) => [name, contents[index]]));
+}
+
+/** The decoded WAV files of a zip by name. */
+export function decodeStems(entries) {
+  const wavNames = Object.keys(entries).filter((name) => name.endsWith('.wav'));
+  return Object.fromEntries(wavNames.map((name) => [name, decodeWav(entries[name])]));
+}
+
+export async function createBackup(harness) {
+  await harness.finishTask(harness.session.library.backUpProject());
+  return harness.sharedFiles.at(-1).bytes;
+}
+
+export async function restoreBackup(harness, bytes) {
+  harness.addFileToPick('backup.zip', bytes);
+  await harness.finishTask(harness.session.library.restoreProject());
+}
+
+/** Opens the project at the top of the list and returns it. */
+export async function openNewestProject(harness) {
+  const { library } = harness.session;
+  await harness.finishTask(library.openProject(library.getState().projects[0].id));
+  await harness.settle();
+  return harness.getProject();
+}
