@@ -41,7 +41,7 @@ function DisplayBody(size: Size): ReactElement {
       <Message title="This sound is missing" detail="Tap its pad to sample a new one" isError />
     );
   }
-  if (!peaks) return <Message title="Loading the sound…" />;
+  if (status === 'loading' || !peaks) return <Message title="Loading the sound…" />;
   return (
     <WaveformEditor
       key={audioFile.id}

@@ -1,0 +1,233 @@
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { createTemporaryDirectory } from '../../../test/support/cleanup';
+import { startSamplerHarness } from '../../../test/support/samplerHarness';
+import { addSound, EMPTY_PROJECT } from '../../../test/support/samplerProjects';
+import {
+  createSignal,
+  createSine,
+  createSineSource,
+  getMaxDifference,
+  getPeak,
+  getToneAmplitude,
+} from '../../../test/support/signals';
+import { encodeWav } from '../../../test/support/wav';
+import { getProjectDirectory } from '../../storage/paths';
+
+const TONE = createSine(1000, 48_000);
+const TONE_WAV = encodeWav([TONE], 48_000);
+
+/** 70 s at 8 kHz: 500 Hz for the first 10 s, then 1 kHz. */
+const LONG_WAV = encodeWav(
+  [createSignal(70 * 8000, (frame) => createSineSource(frame < 80_000 ? 500 : 1000, 0.5, 8000)(frame))],
+  8000,
+);
+
+function encodeAac(wavBytes) {
+  const outputPath = path.join(createTemporaryDirectory(), 'tone.m4a');
+  execFileSync('ffmpeg', ['-v', 'error', '-i', '-', outputPath], { input: wavBytes });
+  return fs.readFileSync(outputPath);
+}
+
+function listFiles(harness, appPath) {
+  const directory = harness.resolvePath(appPath);
+  return fs.existsSync(directory) ? fs.readdirSync(directory) : [];
+}
+
+/** Calls `intercept` just before the audio is written to the project. */
+function startInterceptedHarness(intercept) {
+  return startSamplerHarness({
+    wrapServices: (services) => ({
+      ...services,
+      engineBinding: {
+        ...services.engineBinding,
+        sendCommand(json) {
+          services.engineBinding.sendCommand(json);
+          if (JSON.parse(json).type === 'importAudio') intercept();
+        },
+      },
+    }),
+  });
+}
+
+test('an imported file plays from its first sample', async () => {
+  const harness = await startSamplerHarness();
+  await harness.importFile(2, 'tone.wav', TONE_WAV);
+
+  const output = await harness.renderOutput(4800, () => harness.tapPad(2));
+
+  expect(getMaxDifference(output, TONE.subarray(0, 4800))).toBeLessThan(1e-6);
+});
+
+test('an import selects its pad', async () => {
+  const harness = await startSamplerHarness();
+
+  await harness.importFile(2, 'tone.wav', TONE_WAV);
+
+  expect(harness.sampler.selection.getState().padIndex).toBe(2);
+});
+
+test('an import that is undone and redone plays again', async () => {
+  const harness = await startSamplerHarness();
+  await harness.importFile(0, 'tone.wav', TONE_WAV);
+  harness.session.history.undo();
+  await harness.settle();
+
+  harness.session.history.redo();
+
+  const output = await harness.renderOutput(4800, () => harness.tapPad(0));
+  expect(getToneAmplitude(output, 1000)).toBeCloseTo(0.5, 2);
+});
+
+test('AAC content in a file named .mp3 imports', async () => {
+  const harness = await startSamplerHarness();
+
+  await harness.importFile(0, 'tone.mp3', encodeAac(TONE_WAV));
+
+  const output = await harness.renderOutput(24_000, () => harness.tapPad(0));
+  expect(getToneAmplitude(output.subarray(12_000), 1000)).toBeCloseTo(0.5, 1);
+});
+
+test('a decoded import leaves no temporary file', async () => {
+  const harness = await startSamplerHarness();
+
+  await harness.importFile(0, 'tone.m4a', encodeAac(TONE_WAV));
+
+  expect(listFiles(harness, 'cache')).toEqual([]);
+});
+
+test('closing the file picker changes nothing', async () => {
+  const harness = await startSamplerHarness();
+  const project = harness.getProject();
+
+  harness.tapPad(0);
+  await harness.answerPrompt('IMPORT FILE');
+
+  expect([harness.getProject(), harness.getPrompt()]).toEqual([project, undefined]);
+});
+
+describe.each([
+  ['an empty file', new Uint8Array(0), 'This file is empty'],
+  ['a truncated WAV file', TONE_WAV.subarray(0, 30), 'This file is cut short'],
+  ['a WAV file without a data chunk', replaceText(TONE_WAV, 'data', 'junk'), 'This file is damaged'],
+  ['a text file', Buffer.from('These are my notes, not audio.'), "This isn't a sound file"],
+])('%s', (_, bytes, expectedTitle) => {
+  test('gets a message that names the cause and the file', async () => {
+    const harness = await startSamplerHarness();
+
+    await harness.importFile(0, 'bad.wav', bytes);
+
+    expect(harness.getPrompt()).toMatchObject({
+      title: expectedTitle,
+      message: expect.stringContaining('bad.wav'),
+    });
+  });
+
+  test('leaves the pad unchanged and no file behind', async () => {
+    const harness = await startSamplerHarness();
+    const project = harness.getProject();
+
+    await harness.importFile(0, 'bad.wav', bytes);
+
+    expect(harness.getProject()).toBe(project);
+    expect(listFiles(harness, 'cache')).toEqual([]);
+    expect(listFiles(harness, getProjectDirectory(project.id))).toEqual([]);
+  });
+});
+
+function replaceText(bytes, text, replacement) {
+  const copy = Buffer.from(bytes);
+  copy.write(replacement, copy.indexOf(text));
+  return copy;
+}
+
+test('an import that would exceed 768 MB is refused', async () => {
+  const harness = await startSamplerHarness();
+  harness.session.projectStore.applyEdit((project) => addSound(project, 8, 191_990_000));
+
+  await harness.importFile(0, 'tone.wav', TONE_WAV);
+
+  expect(harness.getPrompt().message).toContain('768 MB');
+  expect(harness.getProject().pads[0].sourceId).toBeNull();
+});
+
+test('CANCEL during an import leaves the pad empty and no file behind', async () => {
+  const harness = await startInterceptedHarness(() => harness.getPrompt().dismissAction.onPress());
+
+  await harness.importFile(0, 'tone.wav', TONE_WAV);
+
+  expect(harness.getProject().sources).toEqual([]);
+  expect(listFiles(harness, getProjectDirectory(harness.getProject().id))).toEqual([]);
+  expect(harness.getPrompt()).toBeUndefined();
+});
+
+test('an import does not reach a project that opens while it runs', async () => {
+  const harness = await startInterceptedHarness(() =>
+    harness.session.projectStore.openProject(EMPTY_PROJECT),
+  );
+
+  await harness.importFile(0, 'tone.wav', TONE_WAV);
+
+  expect(harness.getProject()).toBe(EMPTY_PROJECT);
+});
+
+test('a pad whose audio is missing accepts another sound', async () => {
+  const harness = await startSamplerHarness();
+  harness.session.projectStore.applyEdit((project) => addSound(project, 0));
+  await harness.settle();
+
+  await harness.importFile(0, 'tone.wav', TONE_WAV);
+
+  expect(harness.getProject().sources.map((source) => source.originalName)).toEqual(['tone.wav']);
+});
+
+describe('a file longer than 60 s', () => {
+  async function openPicker() {
+    const harness = await startSamplerHarness();
+    await harness.importFile(0, 'song.wav', LONG_WAV);
+    return { harness, picker: harness.getPrompt().content };
+  }
+
+  test('keeps the chosen 60 s', async () => {
+    const { harness, picker } = await openPicker();
+
+    picker.moveStart(99);
+    await harness.answerPrompt('KEEP THIS PART');
+
+    const output = await harness.renderOutput(4800, () => harness.tapPad(0));
+    expect(getToneAmplitude(output, 1000)).toBeCloseTo(0.5, 2);
+    expect(harness.getProject().pads[0].endSample).toBe(60 * 48_000);
+  });
+
+  test('plays the chosen part, and follows it when it moves', async () => {
+    const { harness, picker } = await openPicker();
+
+    const first = await harness.renderOutput(4800, picker.toggleListening);
+    picker.moveStart(10);
+    const second = await harness.renderOutput(4800, picker.endStartChange);
+
+    expect(getToneAmplitude(first, 500)).toBeCloseTo(0.5, 2);
+    expect(getToneAmplitude(second, 1000)).toBeCloseTo(0.5, 2);
+  });
+
+  test('stops playing and deletes the file when cancelled', async () => {
+    const { harness, picker } = await openPicker();
+    await harness.renderOutput(4800, picker.toggleListening);
+
+    await harness.answerPrompt('CANCEL');
+
+    expect(getPeak((await harness.renderOutput(4800)).subarray(480))).toBe(0);
+    expect(listFiles(harness, 'cache')).toEqual([]);
+  });
+
+  test('closes its prompt when another project opens', async () => {
+    const { harness } = await openPicker();
+
+    harness.session.projectStore.openProject(EMPTY_PROJECT);
+    await harness.settle();
+
+    expect([harness.getProject(), harness.getPrompt()]).toEqual([EMPTY_PROJECT, undefined]);
+  });
+});
