@@ -1,5 +1,7 @@
 import { WaveFile } from 'wavefile';
 
+const { cos, exp, floor, sin, PI } = Math;
+
 const SAMPLE_RATE = 48_000;
 const FRAMES_PER_HIT = SAMPLE_RATE / 2;
 
@@ -14,14 +16,14 @@ const PHRASE = [KICK, HAT, SNARE, KICK, HAT, SNARE];
 export function createDrumBreakWav(hitCount: number): Uint8Array {
   let noiseState = 1;
   const samples = Float32Array.from({ length: hitCount * FRAMES_PER_HIT }, (_, frame) => {
-    const hitIndex = Math.floor(frame / FRAMES_PER_HIT);
+    const hitIndex = floor(frame / FRAMES_PER_HIT);
     const drum = PHRASE[hitIndex % PHRASE.length];
     const seconds = (frame % FRAMES_PER_HIT) / SAMPLE_RATE;
     noiseState = (noiseState * 16_807) % 2_147_483_647;
     const noise = drum.noiseLevel * (noiseState / 2 ** 30 - 1);
-    const tone = drum.toneLevel * Math.sin(2 * Math.PI * drum.frequencyHz * seconds);
-    const swell = 0.7 + 0.3 * Math.cos(hitIndex / 9);
-    return swell * (tone + noise) * Math.exp(-seconds / drum.decaySeconds);
+    const tone = drum.toneLevel * sin(2 * PI * drum.frequencyHz * seconds);
+    const swell = 0.7 + 0.3 * cos(hitIndex / 9);
+    return swell * (tone + noise) * exp(-seconds / drum.decaySeconds);
   });
   const file = new WaveFile();
   file.fromScratch(1, SAMPLE_RATE, '32f', samples);

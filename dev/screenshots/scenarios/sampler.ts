@@ -32,7 +32,8 @@ const captureChop: Scenario = async (page, capture) => {
 
   await getButton(page, 'CHOP').click();
   await getButton(page, 'REC').click();
-  for (const padName of ['A1', 'A2', 'A3']) await getButton(page, `Pad ${padName}, rooftop.wav`).click();
+  for (const padName of ['A1', 'A2', 'A3'])
+    await getButton(page, `Pad ${padName}, rooftop.wav`).click();
   await capture('sampler');
 
   await getButton(page, 'Stop').click();

@@ -82,7 +82,7 @@ function SensitivityKnob(): ReactElement {
       label="Sensitivity"
       caption="SENS."
       parameter={SENSITIVITY_PARAMETER}
-      {...{ valueText: formatCount(sliceCount, 'cut') }}
+      valueText={formatCount(sliceCount, 'cut')}
       size={KNOB_SIZE}
       readout="right"
       value={useSelectedSource((source) => source.sensitivity) ?? DEFAULT_ONSET_SENSITIVITY}

@@ -21,7 +21,11 @@ const TONE_WAV = encodeWav([TONE], 48_000);
 
 /** 70 s at 8 kHz: 500 Hz for the first 10 s, then 1 kHz. */
 const LONG_WAV = encodeWav(
-  [createSignal(70 * 8000, (frame) => createSineSource(frame < 80_000 ? 500 : 1000, 0.5, 8000)(frame))],
+  [
+    createSignal(70 * 8000, (frame) =>
+      createSineSource(frame < 80_000 ? 500 : 1000, 0.5, 8000)(frame),
+    ),
+  ],
   8000,
 );
 
@@ -111,7 +115,11 @@ test('closing the file picker changes nothing', async () => {
 describe.each([
   ['an empty file', new Uint8Array(0), 'This file is empty'],
   ['a truncated WAV file', TONE_WAV.subarray(0, 30), 'This file is cut short'],
-  ['a WAV file without a data chunk', replaceText(TONE_WAV, 'data', 'junk'), 'This file is damaged'],
+  [
+    'a WAV file without a data chunk',
+    replaceText(TONE_WAV, 'data', 'junk'),
+    'This file is damaged',
+  ],
   ['a text file', Buffer.from('These are my notes, not audio.'), "This isn't a sound file"],
 ])('%s', (_, bytes, expectedTitle) => {
   test('gets a message that names the cause and the file', async () => {

@@ -29,7 +29,12 @@ test('a knob drag stays on its pad when another pad is hit', async () => {
   harness.tapPad(1);
   editor.changeSetting('gainDb', -6);
 
-  expect(harness.getProject().pads.slice(0, 2).map((pad) => pad.settings.gainDb)).toEqual([-6, 0]);
+  expect(
+    harness
+      .getProject()
+      .pads.slice(0, 2)
+      .map((pad) => pad.settings.gainDb),
+  ).toEqual([-6, 0]);
 });
 
 test('a knob drag is one undo step', async () => {
@@ -44,7 +49,7 @@ test('a knob drag is one undo step', async () => {
 
 test.each([
   ['CLEAR PAD', { sourceCount: 1, hitPads: [0, 1] }],
-  ['ERASE ITS HITS', { sourceCount: 2, hitPads: [1] }],
+  ["ERASE PAD'S HITS", { sourceCount: 2, hitPads: [1] }],
   ['ERASE PATTERN', { sourceCount: 2, hitPads: undefined }],
   ['CANCEL', { sourceCount: 2, hitPads: [0, 1] }],
 ])('%s in the ERASE prompt leaves %j', async (label, expected) => {

@@ -36,7 +36,10 @@ export function getEraseChoices(project: Project, padIndex: number): Choice<Proj
     choices.push({ label: 'CLEAR PAD', value: (current) => clearPad(current, padIndex) });
   }
   if (hasPadHits(project, padIndex)) {
-    choices.push({ label: 'ERASE ITS HITS', value: (current) => erasePadHits(current, padIndex) });
+    choices.push({
+      label: "ERASE PAD'S HITS",
+      value: (current) => erasePadHits(current, padIndex),
+    });
   }
   if (project.pattern) choices.push({ label: 'ERASE PATTERN', value: erasePattern });
   return choices;

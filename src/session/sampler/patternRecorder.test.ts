@@ -64,7 +64,10 @@ test('a further pass adds its hits', async () => {
   await harness.tapPadAt(SIXTEENTH);
   await harness.tapPadAt(3 * BAR, 1);
 
-  expect((await harness.findAttacksUntil(6 * BAR)).slice(-2)).toEqual([4 * BAR + SIXTEENTH, 5 * BAR]);
+  expect((await harness.findAttacksUntil(6 * BAR)).slice(-2)).toEqual([
+    4 * BAR + SIXTEENTH,
+    5 * BAR,
+  ]);
 });
 
 test('undo removes one pass', async () => {

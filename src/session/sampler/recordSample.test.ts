@@ -1,6 +1,10 @@
 import { startSamplerHarness } from '../../../test/support/samplerHarness';
 import { addSound } from '../../../test/support/samplerProjects';
-import { createSineSource, findAttackFrames, getToneAmplitude } from '../../../test/support/signals';
+import {
+  createSineSource,
+  findAttackFrames,
+  getToneAmplitude,
+} from '../../../test/support/signals';
 
 async function startRecording(harness) {
   harness.tapPad(0);
@@ -26,7 +30,9 @@ test('a recording plays on its pad', async () => {
 
 test("leading silence is skipped by the pad's start and stays in the file", async () => {
   const tone = createSineSource(440);
-  const harness = await startSamplerHarness({ input: (frame) => (frame < 24_000 ? 0 : tone(frame)) });
+  const harness = await startSamplerHarness({
+    input: (frame) => (frame < 24_000 ? 0 : tone(frame)),
+  });
   await startRecording(harness);
   await harness.processFrames(48_000);
   await finishRecording(harness);

@@ -1,5 +1,5 @@
 import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -9,7 +9,7 @@ import { clampToRange } from '../../../domain/limits';
 import { useSession } from '../../../session/react/hooks';
 import { PositionSlider } from '../../waveform/PositionSlider';
 import { usePeaks } from '../../waveform/usePeaks';
-import { useViewport } from '../../waveform/useViewport';
+import { useViewport, type ViewportControl } from '../../waveform/useViewport';
 import { convertSampleToX, type Viewport } from '../../waveform/viewport';
 import type { DisplayModel } from './displayModel';
 import { BAR_PITCH, drawWaveform } from './drawWaveform';
@@ -54,6 +54,16 @@ function useBarLevels(
   }, [viewport, barCount, peaks, detail, isZoomed, sampleRate, frameCount]);
 }
 
+/** Scrolls to the start of a newly selected slice that is out of view. */
+function useSelectionInView(model: DisplayModel, control: ViewportControl, width: number): void {
+  const scrollToSelection = useEffectEvent(() => {
+    const startX = convertSampleToX(control.viewport, model.brackets.startSample, width);
+    const endX = convertSampleToX(control.viewport, model.brackets.endSample, width);
+    if (endX <= 0 || startX >= width) control.scrollBy(width / 4 - startX);
+  });
+  useEffect(() => scrollToSelection(), [model.padIndex]);
+}
+
 /** Give it a key per audio file, because it keeps the zoom. */
 export function WaveformEditor(props: WaveformEditorProps): ReactElement {
   const { audioFile, peaks, model } = props;
@@ -65,6 +75,7 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
   const { viewport } = viewportControl;
   const isZoomed = viewport.sampleCount < frameCount;
   const levels = useBarLevels(audioFile, peaks, viewport, Math.floor(width / BAR_PITCH));
+  useSelectionInView(model, viewportControl, width);
   const handles = getHandles(model, sampler);
   const surface = { model, handles, viewportControl, isZoomed, width, height };
   const gesture = useWaveformGesture({ ...surface, inset: WAVEFORM_INSET });

@@ -22,8 +22,9 @@ export type WaveformSurface = {
 type Point = { x: number; y: number };
 type Drag = { handle: Handle; sample: number };
 
-const DRAG_ACTIVATION_DISTANCE = 3;
-const TAP_MAX_DISTANCE = 10;
+/** Above the jitter of a tap, which must not move a marker. */
+const DRAG_ACTIVATION_DISTANCE = 6;
+const DOUBLE_TAP_MAX_DISTANCE = 12;
 const DOUBLE_TAP_ZOOM_FACTOR = 6;
 
 /** Drags a handle or scrolls, pinches to zoom, taps to hear a slice, double taps to zoom in or out. */
@@ -78,7 +79,7 @@ export function useWaveformGesture(surface: WaveformSurface): ComposedGesture {
       .runOnJS(true)
       .withTestId('Waveform double tap')
       .numberOfTaps(2)
-      .maxDistance(TAP_MAX_DISTANCE)
+      .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
       .onStart(toggleZoom);
     return Gesture.Simultaneous(drag, pinchGesture, tap, doubleTap);
   }, [beginDrag, updateDrag, playSlice, toggleZoom, editor, pinchGesture]);

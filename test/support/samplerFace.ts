@@ -1,0 +1,34 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
+import { renderApp } from './appHarness';
+import { encodeWav } from './wav';
+
+/** The rendered app, turned to the Sampler face. */
+export async function openSamplerFace(options) {
+  const app = await renderApp(options);
+  await app.turnToFace('Sampler');
+
+  return {
+    ...app,
+    /** Imports `samples` onto pad A1 as "sound.wav". */
+    async importSamples(samples) {
+      app.addFileToPick('sound.wav', encodeWav([samples], 48_000));
+      await app.press('Pad A1, empty');
+      await app.press('IMPORT FILE');
+      await app.settle();
+    },
+    async typeValue(knobLabel, text) {
+      await app.press(`Type ${knobLabel}`);
+      fireEvent.changeText(screen.getByDisplayValue(/.*/), text);
+      await app.press('SET');
+    },
+    /** The `frameCount` frames of the left output that follow a tap on the pad named `padName`. */
+    async playPad(padName, frameCount) {
+      const startFrame = app.getFrame();
+      await app.press(new RegExp(`^Pad ${padName},`));
+      await app.processFrames(frameCount + LIMITER_DELAY_FRAMES);
+      return app.getOutput(startFrame, startFrame + frameCount);
+    },
+  };
+}
