@@ -5,15 +5,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { colors, useIsFaceVisible } from '../../../controls';
 import type { AudioFile } from '../../../domain/audioFile';
-import { clampToRange } from '../../../domain/limits';
 import { useSession } from '../../../session/react/hooks';
-import { PositionSlider } from '../../waveform/PositionSlider';
 import { usePeaks } from '../../waveform/usePeaks';
 import { useViewport, type ViewportControl } from '../../waveform/useViewport';
 import { convertSampleToX, type Viewport } from '../../waveform/viewport';
 import type { DisplayModel } from './displayModel';
 import { BAR_PITCH, drawWaveform } from './drawWaveform';
-import { getHandles, type Handle } from './handles';
+import { getHandles } from './handles';
+import { HandleSliders } from './HandleSliders';
 import { Playheads } from './Playheads';
 import { useWaveformGesture } from './useWaveformGesture';
 import { getBarLevels } from './waveformBars';
@@ -29,9 +28,6 @@ type WaveformEditorProps = {
 
 export const WAVEFORM_INSET = 12;
 const BOTTOM_MARGIN = 7;
-/** A screen reader's nudge is this fraction of the brackets' span. */
-const NUDGE_FRACTION = 0.02;
-const MIN_NUDGE_SECONDS = 0.005;
 
 function useBarLevels(
   { id: audioId, sampleRate, frameCount }: AudioFile,
@@ -89,13 +85,6 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
     [model, viewport, levels, width, height],
   );
 
-  function nudgeHandle(handle: Handle, direction: 1 | -1): void {
-    const span = model.brackets.endSample - model.brackets.startSample;
-    const distance = Math.max(span * NUDGE_FRACTION, MIN_NUDGE_SECONDS * sampleRate);
-    handle.moveTo(handle.sample + direction * distance);
-    sampler.editor.endRegionChange();
-  }
-
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={{ width: props.width, height: props.height }}>
@@ -111,19 +100,13 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
               width={width}
             />
           )}
-          {handles.map((handle) => (
-            <PositionSlider
-              key={handle.label}
-              label={handle.label}
-              x={clampToRange(convertSampleToX(viewport, handle.sample, width), {
-                min: 0,
-                max: width,
-              })}
-              position={handle.sample / frameCount}
-              valueText={`${(handle.sample / sampleRate).toFixed(3)} seconds`}
-              onNudge={(direction) => nudgeHandle(handle, direction)}
-            />
-          ))}
+          <HandleSliders
+            handles={handles}
+            audioFile={audioFile}
+            regionSampleCount={model.brackets.endSample - model.brackets.startSample}
+            viewport={viewport}
+            width={width}
+          />
           {isZoomed && <ScrollIndicator viewport={viewport} frameCount={frameCount} />}
         </View>
       </View>
