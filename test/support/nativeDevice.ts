@@ -15,7 +15,6 @@ const cycleTiming = defineStructPointer({
   inputTimeNs: 'int64_t',
   outputLatencyNs: 'int64_t',
   inputLatencyNs: 'int64_t',
-  bufferDurationNs: 'int64_t',
   sampleRate: 'int32_t',
 });
 const duplexConfig = defineStructPointer({
