@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { ClickFace } from '../faces/click/ClickFace';
+import { InputOutputFace } from '../faces/input-output/InputOutputFace';
 import { LoopAdjustFace } from '../faces/loop-adjust/LoopAdjustFace';
 import { MasterFace } from '../faces/master/MasterFace';
 import { PerformFace } from '../faces/perform/PerformFace';
@@ -15,5 +16,6 @@ export const FACE_COMPONENTS: Partial<Record<FaceId, ComponentType>> = {
   loopAdjust: LoopAdjustFace,
   click: ClickFace,
   projects: ProjectsFace,
+  inputOutput: InputOutputFace,
   master: MasterFace,
 };

@@ -43,7 +43,7 @@ export function createMicrophone(
     const choice = await prompts.askChoice({
       title: 'The microphone is locked',
       message: 'Allow it in Settings to record. You can still play, import and export.',
-      choices: [{ label: 'OPEN SETTINGS', value: 'settings', isPrimary: true }],
+      choices: [{ label: 'OPEN SETTINGS', icon: 'lock', value: 'settings', isPrimary: true }],
     });
     isLockedPromptOpen = false;
     if (choice) await permissions.openSettings().catch(logError);

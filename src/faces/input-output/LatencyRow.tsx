@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { SnapshotIndex } from '../../../modules/audio-engine/src';
+import {
+  Button,
+  colors,
+  Display,
+  MIN_TOUCH_SIZE,
+  Text,
+  Touchable,
+  useAnimatedState,
+} from '../../controls';
+import type { DeviceState } from '../../session/device/deviceStore';
+import { formatLatency } from '../../session/device/latency';
+import { getStoredRoundTripSeconds } from '../../session/device/routeRules';
+import { useSession } from '../../session/react/hooks';
+import { useVisibleLiveState } from '../usePlayPosition';
+import { showLatencyPrompt } from './latencyPrompt';
+import { useDeviceState, useSetting, useTakeLockReason } from './useDeviceState';
+
+function getHint({ isMeasuring, route }: DeviceState, isStored: boolean): string {
+  if (isMeasuring) return 'Keep quiet, listening…';
+  if (isStored) return 'Saved for this setup';
+  return route?.outputKind === 'bluetooth' ? 'Bluetooth adds delay' : 'Keeps takes in time';
+}
+
+function useReportedSeconds(): number {
+  const snapshot = useVisibleLiveState()?.snapshot;
+  const seconds = useDerivedValue(
+    () => snapshot?.value[SnapshotIndex.reportedRoundTripSeconds] ?? 0,
+  );
+  return useAnimatedState(seconds, 0);
+}
+
+export function LatencyRow(): ReactElement {
+  const session = useSession();
+  const route = useDeviceState((state) => state.route);
+  const isMeasuring = useDeviceState((state) => state.isMeasuring);
+  const storedSeconds = useSetting((settings) => getStoredRoundTripSeconds(settings, route));
+  const hint = useDeviceState((state) => getHint(state, storedSeconds !== null));
+  const reportedSeconds = useReportedSeconds();
+  const takeLockReason = useTakeLockReason();
+  const valueText = route ? formatLatency(storedSeconds ?? reportedSeconds) : '-- ms';
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.description}>
+        <Text variant="name">LATENCY</Text>
+        <Text variant="hint" numberOfLines={2}>
+          {hint}
+        </Text>
+      </View>
+      <Touchable
+        label={`Latency, ${valueText}`}
+        disabledReason={route ? takeLockReason : 'The sound is not running'}
+        onPress={() => showLatencyPrompt(session, { reportedSeconds, storedSeconds })}
+      >
+        <Display style={styles.readout}>
+          <Text variant="displayValue" style={[styles.value, isMeasuring && styles.pendingValue]}>
+            {isMeasuring ? '-- ms' : valueText}
+          </Text>
+        </Display>
+      </Touchable>
+      <Button
+        label="MEASURE"
+        variant={isMeasuring ? 'accent' : 'light'}
+        disabledReason={takeLockReason}
+        onPress={session.device.measureLatency}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  description: { flex: 1 },
+  readout: {
+    minWidth: 78,
+    height: MIN_TOUCH_SIZE,
+    paddingHorizontal: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  value: { fontSize: 13.5 },
+  pendingValue: { color: colors.armed },
+  button: { width: 78 },
+});

@@ -1,0 +1,39 @@
+import { parseDecimal } from '../../controls';
+import type { Session } from '../../session/createSession';
+import { formatLatency, ROUND_TRIP_RANGE_SECONDS } from '../../session/device/latency';
+import type { PromptAction } from '../../session/prompts';
+
+export type LatencyValues = { reportedSeconds: number; storedSeconds: number | null };
+
+/** Lets the round trip of the current route be typed, or returned to the reported one. */
+export function showLatencyPrompt(
+  { prompts, device }: Session,
+  { reportedSeconds, storedSeconds }: LatencyValues,
+): void {
+  function closeAndStore(seconds: number | null): void {
+    prompt.close();
+    device.setRoundTripSeconds(seconds);
+  }
+
+  const setAction: PromptAction = {
+    label: 'SET',
+    isPrimary: true,
+    onPress: (text) => closeAndStore((parseDecimal(text) ?? 0) / 1000),
+  };
+  const resetAction: PromptAction = {
+    label: `RESET TO ${formatLatency(reportedSeconds)}`,
+    onPress: () => closeAndStore(null),
+  };
+  const prompt = prompts.showPrompt({
+    title: 'Latency',
+    message: 'Raise it if your recordings sound late, and lower it if they sound early.',
+    field: {
+      label: `Milliseconds, 0 to ${ROUND_TRIP_RANGE_SECONDS.max * 1000}`,
+      initialText: ((storedSeconds ?? reportedSeconds) * 1000).toFixed(1),
+      keyboard: 'decimal',
+      getError: (text) => (parseDecimal(text) === null ? 'Enter a number, such as 12.5' : null),
+    },
+    actions: storedSeconds === null ? [setAction] : [setAction, resetAction],
+    dismissAction: { label: 'CANCEL', onPress: () => prompt.close() },
+  });
+}
