@@ -26,10 +26,10 @@ async function askForValue(prompts: Prompts, request: ValueRequest): Promise<voi
   if (typedValue !== null) request.onSubmit(constrainValue(parameter, typedValue));
 }
 
-export function createControlHost({ prompts, services }: Session): ControlHost {
+export function createControlHost({ prompts, services, playHaptic }: Session): ControlHost {
   return {
     requestValue: (request) => void askForValue(prompts, request).catch(services.logError),
     showDisabledReason: (reason) => services.showToast(reason, 'notice'),
-    playHapticTick: () => services.triggerHaptic('tick'),
+    playHapticTick: () => playHaptic('tick'),
   };
 }
