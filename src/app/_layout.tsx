@@ -7,8 +7,15 @@ import { Shell } from '../body/Shell';
 import { useLaunch } from '../body/useLaunch';
 import { colors } from '../controls';
 import { useSession } from '../session/react/hooks';
+import { NewerDatabaseError } from '../storage/openDatabase';
 
 const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.backdrop } };
+
+function getLaunchAdvice(error: unknown): string {
+  return error instanceof NewerDatabaseError
+    ? 'They were saved by a newer version of the app. Update the app. Nothing has been deleted.'
+    : 'Nothing has been deleted. If the phone is short of storage, free some, then try again.';
+}
 
 export default function RootLayout(): ReactElement {
   const launch = useLaunch();
@@ -18,7 +25,7 @@ export default function RootLayout(): ReactElement {
       {launch.status === 'failed' && (
         <FailureScreen
           title="Your projects could not be opened"
-          advice="Nothing has been deleted. If the phone is short of storage, free some, then try again."
+          advice={getLaunchAdvice(launch.error)}
           error={launch.error}
           onRetry={launch.retry}
         />

@@ -18,7 +18,8 @@ type FaceProps = { faceId: FaceId; layout: BodyLayout };
 
 /** One side of the box: frame, panel, transport strip and the face's own controls. */
 export const Face = memo(function Face({ faceId, layout }: FaceProps): ReactElement {
-  const { navigation } = useSession();
+  const { navigation, library } = useSession();
+  const isUnsaved = useStore(library, (state) => state.saveFailure !== null);
   const projectName = useProject((project) => project.name);
   const sideFaceId = useStore(navigation, (state) =>
     faceId === 'inputOutput' || faceId === 'master' ? state.sideFaceId : 'perform',
@@ -31,7 +32,12 @@ export const Face = memo(function Face({ faceId, layout }: FaceProps): ReactElem
   return (
     <>
       <WoodFrame layout={layout} neighbors={getNeighbors(faceId, sideFaceId)} />
-      <Panel layout={layout} title={title.toUpperCase()} subtitle={projectName}>
+      <Panel
+        layout={layout}
+        title={title.toUpperCase()}
+        subtitle={projectName}
+        warning={isUnsaved ? 'NOT SAVED' : undefined}
+      >
         <TransportStrip layout={layout} />
         <FaceContent faceId={faceId} layout={layout} />
       </Panel>

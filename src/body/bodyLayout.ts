@@ -21,7 +21,7 @@ export const HEADER_HEIGHT = 16;
 export const PANEL_RADIUS = 10;
 
 const WINDOW_MARGIN = 3;
-const MIN_SIZE = { width: 354, height: 600 };
+const MIN_SIZE = { width: 354, height: 604 };
 const MAX_SIZE = { width: 440, height: 880 };
 const MIN_FULL_HEIGHT = 735;
 const MIN_FULL_WIDTH = 380;

@@ -49,6 +49,8 @@ export async function renderApp(options = {}) {
 
   function close() {
     unmount();
+    // Reanimated stops its frame loop in a timer, and cannot restart a loop that it has not stopped.
+    jest.advanceTimersByTime(DISPLAY_FRAME_MS);
     harness.close();
   }
   addCleanup(close);

@@ -7,20 +7,24 @@ import { WALNUT_SHADER } from './walnutShader';
 
 /** Each board continues this far under the panel's rounded corners. */
 const PANEL_OVERLAP = 4;
-const WOOD_SCALE = 2;
+/** Pixels per point. The grain changes slowly along a board; only the end boards show miters. */
+const SIDE_RESOLUTION = { x: 2, y: 0.4 };
+const END_RESOLUTION = { x: 1.25, y: 2 };
 
 export type WoodBoard = { frame: LayoutRectangle; texture: Texture };
 
 function getBoardTexture(layout: BodyLayout, frame: LayoutRectangle): Texture {
   const uniforms = [layout.width, layout.height, layout.frameX, layout.frameY];
+  const resolution = frame.height > frame.width ? SIDE_RESOLUTION : END_RESOLUTION;
   return getTexture(`wood ${uniforms} ${frame.x} ${frame.y}`, {
-    width: frame.width,
-    height: frame.height,
-    scale: WOOD_SCALE,
+    width: frame.width * resolution.x,
+    height: frame.height * resolution.y,
+    scale: 1,
     format: ImageFormat.JPEG,
     draw(canvas) {
       const effect = Skia.RuntimeEffect.Make(WALNUT_SHADER);
       if (effect === null) throw new Error('WALNUT_SHADER does not compile');
+      canvas.scale(resolution.x, resolution.y);
       canvas.translate(-frame.x, -frame.y);
       canvas.drawPaint(createFillPaint(effect.makeShader(uniforms)));
     },

@@ -20,7 +20,7 @@ export type Projection = {
 
 /** Both in units of half the box's depth. */
 const CAMERA_DISTANCE = 7;
-const MAX_RECESSION = 2.6;
+const MAX_RECESSION = 3;
 
 const FLICK_PROJECTION_SECONDS = 0.18;
 /** The fraction of the box's size that a finger travels for a whole turn. */
