@@ -148,7 +148,10 @@ export function trimLoop(
   const periodTicks = getTrimTicks(project, loop, trim);
   let anchorTick = getRecordedTick(project, loop, trim.start);
   if (position && !isWholeBeats(project, periodTicks)) {
-    const repeatTick = position.tick - convertTakeSampleToTicks(loop, position.sample - trim.start);
+    // The engine restarts a region that no longer holds its position.
+    const isInside = position.sample >= trim.start && position.sample < trim.end;
+    const elapsedSamples = isInside ? position.sample - trim.start : 0;
+    const repeatTick = position.tick - convertTakeSampleToTicks(loop, elapsedSamples);
     // Of all the equivalent anchors, the one nearest to the recorded position moves 1:1 least.
     anchorTick = repeatTick - Math.round((repeatTick - anchorTick) / periodTicks) * periodTicks;
   }

@@ -11,7 +11,7 @@ const END_NOTICES: Partial<Record<TakeEndReason, string>> = {
 };
 
 const CANCEL_NOTICES: Partial<Record<TakeCancelReason, string>> = {
-  noAudio: 'ended before anything was recorded',
+  noAudio: 'has nothing to keep yet. Play a little longer.',
   busy: 'has to wait for the running take to end',
 };
 
