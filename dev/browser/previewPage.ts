@@ -15,6 +15,8 @@ export type PageOptions = {
   phone?: Phone;
   deviceScaleFactor?: number;
   reducedMotion?: 'reduce' | 'no-preference';
+  /** Stops at the tutorial's welcome instead of skipping it. */
+  showsTutorial?: boolean;
 };
 
 const ACTION_TIMEOUT_MS = 60_000;
@@ -40,7 +42,7 @@ export async function waitForApp(page: Page): Promise<void> {
 export async function openPreviewPage(
   browser: Browser,
   url: string,
-  { phone = PHONES.medium, ...options }: PageOptions = {},
+  { phone = PHONES.medium, showsTutorial = false, ...options }: PageOptions = {},
 ): Promise<Page> {
   const { width, height, topInset, bottomInset } = phone;
   const page = await browser.newPage({ viewport: { width, height }, hasTouch: true, ...options });
@@ -51,6 +53,11 @@ export async function openPreviewPage(
     insets: { top: topInset, bottom: bottomInset },
   });
   await page.goto(url);
+  const skipButton = getButton(page, 'Skip tutorial');
+  await skipButton.waitFor();
+  if (showsTutorial) return page;
+  await skipButton.click();
+  await skipButton.waitFor({ state: 'hidden' });
   await waitForApp(page);
   return page;
 }

@@ -10,6 +10,11 @@ import { useSession } from '../session/react/hooks';
 import { NewerDatabaseError } from '../storage/openDatabase';
 
 const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.backdrop } };
+const MODAL_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
 
 function getLaunchAdvice(error: unknown): string {
   return error instanceof NewerDatabaseError
@@ -30,7 +35,12 @@ export default function RootLayout(): ReactElement {
           onRetry={launch.retry}
         />
       )}
-      {launch.status === 'ready' && <Stack screenOptions={SCREEN_OPTIONS} />}
+      {launch.status === 'ready' && (
+        <Stack screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="index" />
+          <Stack.Screen name="tutorial" options={MODAL_OPTIONS} />
+        </Stack>
+      )}
     </Shell>
   );
 }

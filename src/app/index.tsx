@@ -1,1 +1,15 @@
-export { Body as default } from '../body/Body';
+import type { ReactElement } from 'react';
+
+import { Body } from '../body/Body';
+import { TutorialOverlay } from '../tutorial/TutorialOverlay';
+import { useWelcomeModal } from '../tutorial/WelcomeScreen';
+
+export default function InstrumentScreen(): ReactElement {
+  useWelcomeModal();
+  return (
+    <>
+      <Body />
+      <TutorialOverlay />
+    </>
+  );
+}

@@ -13,6 +13,7 @@ import { createTransport } from './looper/transport';
 import { createSampler } from './sampler/createSampler';
 import { createSessionCore } from './sessionCore';
 import { createTakes } from './takes';
+import { createTutorial } from './tutorial';
 
 export type Session = ReturnType<typeof createSession>;
 
@@ -29,6 +30,7 @@ export function createSession(services: Services) {
   const tempo = createTempo(core, takes);
   const looperContext = { ...core, device, takes, transport, tempo };
   const history = createHistory(core, takes);
+  const tutorial = createTutorial(core, library, autosave);
   pollInBackground(core, device, takes);
   keepAwakeWhilePlaying(core, takes);
 
@@ -42,6 +44,7 @@ export function createSession(services: Services) {
     looper: createLooper(looperContext),
     loopAdjust: createLoopAdjust(looperContext),
     history,
+    tutorial,
     playHaptic: createHapticPlayer(services, takes),
     sampler: createSampler(core, device, takes),
     /** Rejects when the app cannot run; it may then be called again. */
@@ -50,6 +53,7 @@ export function createSession(services: Services) {
       await device.startDevice();
       await library.openLastProject();
       await takes.refreshFreeStorage();
+      if (!core.settings.getState().tutorialDone) tutorial.showWelcome();
     },
     close(): void {
       closeController.abort();

@@ -30,7 +30,8 @@ export function getButton(name) {
 
 /**
  * The whole app, rendered over the session harness and with its options. Timers are fake: audio
- * advances only by `processFrames`, and animations and timeouts only by `advanceTime`.
+ * advances only by `processFrames`, and animations and timeouts only by `advanceTime`. The tutorial
+ * is skipped unless `showsTutorial` is set.
  */
 export async function renderApp(options = {}) {
   jest.useFakeTimers();
@@ -38,7 +39,12 @@ export async function renderApp(options = {}) {
     ...options,
     onSettleRound: () => jest.advanceTimersByTime(1),
   });
-  const { wrapApp = (app) => app } = options;
+  const { wrapApp = (app) => app, showsTutorial = false } = options;
+  if (!showsTutorial) {
+    harness.session.tutorial.subscribe(({ stage }) => {
+      if (stage === 'welcome') void harness.session.tutorial.finishTutorial();
+    });
+  }
   const { unmount } = render(
     <SessionContext value={harness.session}>
       <LiveStateProvider>

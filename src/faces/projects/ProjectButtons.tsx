@@ -58,6 +58,7 @@ export const ProjectButtons = memo(function ProjectButtons({
       <View style={styles.row}>
         <RowButton label="BACK UP" onPress={library.backUpProject} />
         <RowButton label="RESTORE" onPress={library.restoreProject} />
+        <RowButton label="TUTORIAL" onPress={session.tutorial.showWelcome} />
       </View>
     </View>
   );

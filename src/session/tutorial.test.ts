@@ -1,0 +1,87 @@
+import fs from 'node:fs';
+
+import { addLoop, getProjectNames, relaunch } from '../../test/support/projects';
+import { startSessionHarness } from '../../test/support/sessionHarness';
+import { getProjectDirectory } from '../storage/paths';
+import { TUTORIAL_STEPS } from './tutorial';
+
+async function startPractice(harness) {
+  await harness.finishTask(harness.session.tutorial.startSteps());
+  harness.session.projectStore.applyEdit((project) => ({ ...project, bpm: 77 }));
+}
+
+const finishTutorial = (harness) => harness.finishTask(harness.session.tutorial.finishTutorial());
+
+test('the tutorial is offered at the first launch only', async () => {
+  const harness = await startSessionHarness();
+  expect(harness.session.tutorial.getState().stage).toBe('welcome');
+  await finishTutorial(harness);
+
+  const relaunched = await relaunch(harness);
+
+  expect(relaunched.session.tutorial.getState().stage).toBe('closed');
+});
+
+test('the first tutorial ends on Perform with a new empty project', async () => {
+  const harness = await startSessionHarness();
+  await startPractice(harness);
+  harness.session.tutorial.goToStep(TUTORIAL_STEPS.length - 1);
+
+  await finishTutorial(harness);
+
+  expect(harness.session.navigation.getState().faceId).toBe('perform');
+  expect(harness.getProject()).toMatchObject({ name: 'Untitled 1', bpm: 120 });
+  expect(getProjectNames(harness)).toEqual([]);
+});
+
+test('a replay returns to the open project, unchanged', async () => {
+  const harness = await startSessionHarness();
+  await addLoop(harness, 0);
+  const expectedProject = harness.getProject();
+  await startPractice(harness);
+
+  await finishTutorial(harness);
+
+  expect(harness.getProject()).toEqual(expectedProject);
+  expect(getProjectNames(harness)).toEqual([expectedProject.name]);
+});
+
+test('the directory of the practice project is deleted', async () => {
+  const harness = await startSessionHarness();
+  await startPractice(harness);
+  const directory = harness.resolvePath(getProjectDirectory(harness.getProject().id));
+
+  await finishTutorial(harness);
+
+  expect(fs.existsSync(directory)).toBe(false);
+});
+
+test('a practice project that the player renames is kept', async () => {
+  const harness = await startSessionHarness();
+  await startPractice(harness);
+  harness.session.projectStore.applyUntrackedEdit((project) => ({ ...project, name: 'Keeper' }));
+
+  await finishTutorial(harness);
+
+  expect(harness.getProject()).toMatchObject({ name: 'Keeper', bpm: 77 });
+});
+
+test('opening another project ends the tutorial', async () => {
+  const harness = await startSessionHarness();
+  await startPractice(harness);
+
+  await harness.finishTask(harness.session.library.openNewProject());
+  await harness.settle();
+
+  expect(harness.session.tutorial.getState().stage).toBe('closed');
+  expect(getProjectNames(harness)).toEqual([]);
+});
+
+test('turning the box by hand moves to the step of the face in view', async () => {
+  const harness = await startSessionHarness();
+  await startPractice(harness);
+
+  harness.session.navigation.goToFace('master');
+
+  expect(TUTORIAL_STEPS[harness.session.tutorial.getState().stepIndex].id).toBe('master');
+});
