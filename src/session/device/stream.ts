@@ -70,8 +70,11 @@ export function createStream(core: SessionCore, store: DeviceStore): Stream {
     isInputAllowed: boolean,
   ): Promise<{ route: AudioRoute; isInputOpen: boolean }> {
     if (isInputAllowed) {
-      const route = await engineBinding.startDevice(true).catch(logError);
-      if (route) return { route, isInputOpen: true };
+      try {
+        return { route: await engineBinding.startDevice(true), isInputOpen: true };
+      } catch (error) {
+        logError(error);
+      }
     }
     return { route: await engineBinding.startDevice(false), isInputOpen: false };
   }
