@@ -72,7 +72,7 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { minSdkVersion: 29 } }],
     [
       'expo-splash-screen',
-      { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKDROP_COLOR },
+      { image: './assets/splash.png', imageWidth: 140, backgroundColor: BACKDROP_COLOR },
     ],
   ],
 };

@@ -14,7 +14,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: [...ignoredPaths, '<rootDir>/test/browser/'],
+      testPathIgnorePatterns: [...ignoredPaths, '<rootDir>/test/(browser|native)/'],
     },
     {
       displayName: 'app',
