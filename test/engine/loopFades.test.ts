@@ -180,6 +180,17 @@ describe('incoming audio', () => {
     expect(getMaxStep(output)).toBeLessThanOrEqual(MAX_SMOOTH_STEP);
   });
 
+  test('fades in when the stream resumes', async () => {
+    const harness = await playLoop(createSignal(BAR_FRAMES, smoothTone));
+    const stream = harness.soundCard.getStream();
+    harness.processFrames(10_000);
+
+    harness.soundCard.stopStream();
+    harness.soundCard.startStream(stream);
+
+    expect(getPeak(harness.renderOutput(10_000, 10_003))).toBeLessThanOrEqual(MAX_SMOOTH_STEP);
+  });
+
   test('is not faded when a loop is unmuted on its attack', async () => {
     const harness = await playLoop(createImpulse(BAR_FRAMES));
     harness.setMuted(true);
