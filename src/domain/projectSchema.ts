@@ -25,7 +25,7 @@ import { projectNameSchema } from './projectName';
 import { RECORD_SOURCES } from './take';
 
 const UNIT_RANGE: Range = { min: 0, max: 1 };
-const SAMPLE_RATE_RANGE: Range = { min: 8000, max: 384_000 };
+const SESSION_SAMPLE_RATES = [44_100, 48_000];
 /** FIT TEMPO scales a layer's tempo, which can take it outside the range of the dial. */
 const LAYER_BPM_RANGE: Range = { min: 0.01, max: 100_000 };
 const FRAME_RANGE: Range = { min: 0, max: 2 ** 31 };
@@ -58,7 +58,7 @@ const tickLengthSchema = tickSchema.positive();
 
 const audioFileSchema = yup.object({
   id: idSchema,
-  sampleRate: createNumberSchema(SAMPLE_RATE_RANGE).integer(),
+  sampleRate: yup.number().oneOf(SESSION_SAMPLE_RATES).required(),
   channelCount: createNumberSchema({ min: 1, max: 2 }).integer(),
   frameCount: frameSchema.integer(),
 });

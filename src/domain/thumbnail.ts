@@ -10,9 +10,9 @@ export type Thumbnail = string;
 
 export const THUMBNAIL_BAR_COUNT = 36;
 const MAX_LEVEL = 9;
-const CLICK_VOICE_PEAKS = { kick: 1, snare: 0.8, hat: 0.45 };
+const CLICK_VOICE_PEAKS = { kick: 1, snare: 0.8, hat: 0.55 };
 const UNACCENTED_GAIN = 0.7;
-const CLICK_DECAY_PER_BAR = 0.45;
+const CLICK_DECAY_PER_BAR = 0.66;
 
 export const BLANK_THUMBNAIL: Thumbnail = '0'.repeat(THUMBNAIL_BAR_COUNT);
 

@@ -7,7 +7,7 @@ import type { ZipEntry } from './zip/readZipDirectory';
 /** Entries by their name relative to the directory that holds the manifest. */
 export type BackupEntries = ReadonlyMap<string, ZipEntry>;
 
-export type AudioEntry = ZipEntry & { audioFileId: string };
+export type AudioEntry = ZipEntry & { audioFile: AudioFile };
 
 /** A pattern with a hit on every pad and sixteenth of 64 bars of 12/8 takes 3 MB. */
 const MAX_MANIFEST_BYTE_COUNT = 8_000_000;
@@ -57,7 +57,7 @@ export function getManifestEntry(entries: BackupEntries): ZipEntry {
 function getAudioEntry(entries: BackupEntries, audioFile: AudioFile): AudioEntry {
   const maxByteCount = getLoadedByteCount(audioFile) + MAX_WAV_OVERHEAD_BYTE_COUNT;
   const entry = getEntry(entries, getAudioEntryName(audioFile.id), maxByteCount);
-  return { ...entry, audioFileId: audioFile.id };
+  return { ...entry, audioFile };
 }
 
 /** Only these are extracted, each to a path that is built from its validated ID. */

@@ -73,12 +73,16 @@ async function listDirectoryNames(fileSystem: FileSystem): Promise<string[]> {
 
 /**
  * For an empty database. Android deletes a database file that it finds corrupt, and the directories
- * that it described then hold the only copy of their audio.
+ * that it described then hold the only copy of their audio. Returns the number of those directories.
  */
-export async function retainExistingDirectories(fileSystem: FileSystem): Promise<void> {
+export async function retainExistingDirectories(fileSystem: FileSystem): Promise<number> {
+  let retainedCount = 0;
   for (const name of await listDirectoryNames(fileSystem)) {
+    if ((await listFileNames(fileSystem, name)).length === 0) continue;
     await createEmptyFile(fileSystem, `${getProjectDirectory(name)}/${RETENTION_MARKER_NAME}`);
+    retainedCount++;
   }
+  return retainedCount;
 }
 
 /**

@@ -7,6 +7,7 @@ import { updateAt } from '../../src/domain/arrays';
 import { convertTicksToSeconds, getMeter } from '../../src/domain/musicalTime';
 import { assignSource, createSampleSource } from '../../src/domain/pad';
 import { getAudioFilePath, getProjectDirectory } from '../../src/storage/paths';
+import { createTemporaryDirectory } from './cleanup';
 import { startSessionHarness } from './sessionHarness';
 import { createNoise } from './signals';
 import { decodeWav, encodeWav } from './wav';
@@ -70,7 +71,7 @@ export async function saveWithName(harness, name) {
 /** A session whose open project, "Song", is saved and has a loop, a pad and a pattern. */
 export async function startWithSong(options) {
   const harness = await startSessionHarness(options);
-  await addLoop(harness, 0);
+  await addLoop(harness, 0, { barCount: 0.25 });
   await addPad(harness, 2);
   await addPattern(harness, 2, [0, 2160]);
   await saveWithName(harness, 'Song');
@@ -125,6 +126,7 @@ export function decodeStems(entries) {
 }
 
 export async function createBackup(harness) {
+  harness.session.navigation.goToFace('projects');
   await harness.finishTask(harness.session.library.backUpProject());
   return harness.sharedFiles.at(-1).bytes;
 }
@@ -140,4 +142,27 @@ export async function openNewestProject(harness) {
   await harness.finishTask(library.openProject(library.getState().projects[0].id));
   await harness.settle();
   return harness.getProject();
+}
+
+/** Taps a loop pad, which arms an empty track or ends its take. */
+export async function tapTrack(harness, trackIndex) {
+  harness.session.looper.tracks[trackIndex].send({ type: 'padActivated' });
+  await harness.settle();
+}
+
+/** Starts a session on a copy of the data as it is now, which is what a killed process leaves. */
+export function launchAfterCrash(harness, options) {
+  const dataDirectory = createTemporaryDirectory();
+  fs.cpSync(harness.dataDirectory, dataDirectory, { recursive: true });
+  return startSessionHarness({ ...options, dataDirectory });
+}
+
+/** Lets `prepare` edit a new project, and returns the data directory from which it reopens. */
+export async function prepareDataDirectory(prepare) {
+  const harness = await startSessionHarness();
+  await prepare(harness);
+  harness.system.setState({ isForeground: false });
+  await harness.settle();
+  harness.close();
+  return harness.dataDirectory;
 }

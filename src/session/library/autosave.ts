@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createProject } from '../../domain/project';
 import type { DeviceSettings } from '../../domain/settings';
 import type { Thumbnail } from '../../domain/thumbnail';
+import { throwIfCancelled } from '../../export/task';
 import type { StoredProject } from '../../storage/encodeProject';
 import { getProjectDirectory, getTakeManifestPath } from '../../storage/paths';
 import type { Repository } from '../../storage/repository';
@@ -95,7 +96,7 @@ export function createAutosave(core: SessionCore, library: LibraryStore): Autosa
   }
 
   async function save(): Promise<void> {
-    if (closeSignal.aborted) return;
+    throwIfCancelled(closeSignal);
     cancelTimer();
     const adoptedManifestPaths = [...manifestPaths];
     try {

@@ -39,6 +39,11 @@ export type Library = StoreApi<LibraryState> & {
   restoreProject(): Promise<void>;
 };
 
+const DATABASE_LOST_TEXT = {
+  title: 'The project list was lost',
+  message: 'The recordings are still on this phone. RESTORE brings back a project from a backup.',
+};
+
 async function connectLibrary(core: SessionCore, parts: LibraryParts): Promise<LibraryContext> {
   const { fileSystem, logError } = core.services;
   // First, because stale exports may be what keeps the database from being written.
@@ -46,7 +51,9 @@ async function connectLibrary(core: SessionCore, parts: LibraryParts): Promise<L
   const repository = createRepository(await openDatabase(core.services));
   const settings = await repository.loadSettings();
   const projects = await repository.listProjects();
-  if (!settings) await retainExistingDirectories(fileSystem);
+  if (!settings && (await retainExistingDirectories(fileSystem)) > 0) {
+    void core.prompts.showMessage(DATABASE_LOST_TEXT);
+  }
 
   parts.library.setState({ projects });
   parts.autosave.connect(repository, settings);

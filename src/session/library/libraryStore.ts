@@ -14,7 +14,7 @@ export type LibraryState = {
 
 export type LibraryStore = StoreApi<LibraryState> & {
   getNames(): string[];
-  /** Puts a project that has just been written at the top of the list. */
+  /** Adds or replaces the summary of a project that has just been written. */
   listProject(storedProject: StoredProject): void;
   unlistProject(projectId: string): void;
 };
@@ -35,7 +35,10 @@ export function createLibraryStore(): LibraryStore {
     getNames: () => store.getState().projects.map(({ name }) => name),
     listProject({ project: { id, name, bpm, colorIndex }, updatedAt, thumbnail }) {
       const summary: ProjectSummary = { id, name, bpm, colorIndex, updatedAt, thumbnail };
-      store.setState({ projects: [summary].concat(getOtherProjects(id)) });
+      const projects = getOtherProjects(id);
+      const olderIndex = projects.findIndex((other) => other.updatedAt <= updatedAt);
+      projects.splice(olderIndex === -1 ? projects.length : olderIndex, 0, summary);
+      store.setState({ projects });
     },
     unlistProject: (projectId) => store.setState({ projects: getOtherProjects(projectId) }),
   };

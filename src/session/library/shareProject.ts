@@ -98,7 +98,7 @@ export async function backUpProject(context: LibraryContext): Promise<void> {
 function addBackup(context: LibraryContext, task: Task, path: string): Promise<Project> {
   const id = context.services.createUuid();
   return addProject(context, id, async () => {
-    const { project, thumbnail } = await extractBackup(task, path, id);
+    const { project, thumbnail } = await extractBackup(task, context.engine, path, id);
     const usedNames = context.library.getNames();
     const isNameUsed = usedNames.includes(project.name);
     const name = isNameUsed ? createCopyName(project.name, usedNames) : project.name;
