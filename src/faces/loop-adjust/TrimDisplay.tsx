@@ -59,8 +59,8 @@ export function TrimDisplay({ trackIndex, loop, ...size }: TrimDisplayProps): Re
     viewport.sampleCount > MIN_VIEWPORT_SAMPLES ? zoomAt(x, DOUBLE_TAP_ZOOM) : resetZoom(),
   );
   const zoomGesture = useMemo(() => {
-    const doubleTap = Gesture.Tap().runOnJS(true).withTestId('Waveform double tap');
-    return Gesture.Simultaneous(pinchGesture, doubleTap.numberOfTaps(2).onStart(stepZoom));
+    const doubleTap = Gesture.Tap().runOnJS(true).withTestId('Loop waveform double tap');
+    return Gesture.Simultaneous(pinchGesture.withTestId('Loop waveform pinch'), doubleTap.numberOfTaps(2).onStart(stepZoom));
   }, [pinchGesture, stepZoom]);
 
   const color = getLoopColor(trackIndex);

@@ -40,7 +40,7 @@ export function useTrimGesture(
     () =>
       Gesture.Pan()
         .runOnJS(true)
-        .withTestId('Waveform drag')
+        .withTestId('Loop waveform drag')
         .maxPointers(1)
         .minDistance(DRAG_ACTIVATION_DISTANCE)
         .simultaneousWithExternalGesture(pinchGesture)

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, colors, Selector } from '../../controls';
+import { Button, colors, Icon, Selector } from '../../controls';
 import { QUANTIZE_MODES } from '../../domain/musicalTime';
 import { RECORD_LENGTHS_BARS, type RecordLengthBars } from '../../domain/project';
 import { RECORD_SOURCES } from '../../domain/take';
@@ -78,16 +78,17 @@ export function ClickButton(): ReactElement {
 
 export function CaptureButton(): ReactElement {
   const { looper } = useSession();
+  const isLocked = useIsRecordingLocked();
   return (
     <Button
       label="CAPTURE"
-      text="CAPTURE"
-      icon={useIsRecordingLocked() ? 'lock' : undefined}
       variant="dark"
       trigger="touchDown"
       onPress={looper.captureLoop}
       style={styles.grow}
-    />
+    >
+      {isLocked && <Icon name="lock" size={11} color={colors.textInverse} />}
+    </Button>
   );
 }
 

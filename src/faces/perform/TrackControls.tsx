@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, colors, Fader, GAIN_PARAMETER } from '../../controls';
+import { Button, colors, Fader, GAIN_PARAMETER, Icon } from '../../controls';
 import { getLoopAudioId, updateTrack } from '../../domain/loop';
 import { useIsRecordingLocked, useLoop, useTrackState } from '../../session/looper/hooks';
 import { useAudioStatus, useProject, useSession } from '../../session/react/hooks';
@@ -48,14 +48,15 @@ export function DubButton({ trackIndex }: { trackIndex: number }): ReactElement 
       label={`DUB loop ${trackIndex + 1}`}
       text="DUB"
       isCompact
-      icon={isLocked ? 'lock' : undefined}
       ledColor={isLocked ? undefined : colors.recording}
       isLatched={isOverdubbing}
       trigger="touchDown"
       disabledReason={useDubDisabledReason(trackIndex)}
       onPress={() => actor.send({ type: 'dubPressed' })}
       style={styles.dubButton}
-    />
+    >
+      {isLocked && <Icon name="lock" size={10} />}
+    </Button>
   );
 }
 
