@@ -1,18 +1,12 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 
 import { getButton } from './previewPage';
 
 /** Longer than the delay of a long-press. */
 const LONG_PRESS_MS = 900;
 
-export function getLoopPad(page: Page, loopNumber: number, state = '.*') {
+export function getLoopPad(page: Page, loopNumber: number, state = '.*'): Locator {
   return getButton(page, new RegExp(`^Loop ${loopNumber}, ${state}$`));
-}
-
-/** Records one take, which LENGTH must end. */
-export async function recordLoop(page: Page, loopNumber: number): Promise<void> {
-  await getLoopPad(page, loopNumber, 'empty').click();
-  await getLoopPad(page, loopNumber, 'playing').waitFor();
 }
 
 export async function openLoopAdjust(page: Page, loopNumber: number): Promise<void> {

@@ -8,6 +8,8 @@ import type { ServerConnection } from './serverConnection';
 export type PageSoundCard = StreamControl & {
   input: StoreApi<{ signal: InputSignal }>;
   recordOutput(seconds: number): Promise<number[]>;
+  /** Pausing freezes the engine's clock for a screenshot. The next gesture resumes it. */
+  setPaused(isPaused: boolean): Promise<void>;
 };
 
 /** 40 ms at 48 kHz, which covers the round trip to the engine server. */
@@ -62,6 +64,7 @@ export function createPageSoundCard({ audioUrl, callRemote }: ServerConnection):
       void applyInputSignal();
     },
     stopStream: () => void callRemote('stopStream'),
+    setPaused: async (isPaused) => (isPaused ? graph?.context.suspend() : graph?.context.resume()),
     recordOutput(seconds) {
       if (!graph) throw new Error('recordOutput requires a started stream');
       return graph.recordOutput(Math.round(seconds * graph.context.sampleRate));

@@ -1,9 +1,4 @@
-import {
-  getBracketSample,
-  getBracketX,
-  grabBracket,
-  renderLoopAdjust,
-} from '../support/loopFaces';
+import { getBracketSample, getBracketX, grabBracket, renderLoopAdjust } from '../support/loopFaces';
 import { BAR_FRAMES, BEAT_FRAMES } from '../support/loopProjects';
 import { createSignal, createSine, findAttackFrames, getMaxStep } from '../support/signals';
 

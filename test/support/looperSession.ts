@@ -33,7 +33,10 @@ export function playUntil(harness, frame) {
  * new project. With `isPlaying` (the default), 1:1 is at frame 0.
  */
 export async function startLooperSession({ project = {}, isPlaying = true, ...options } = {}) {
-  const harness = await startSessionHarness({ input: createPlayerInput(noiseInput, options.reportedRoundTripFrames), ...options });
+  const harness = await startSessionHarness({
+    input: createPlayerInput(noiseInput, options.reportedRoundTripFrames),
+    ...options,
+  });
   const { looper, projectStore, transport } = harness.session;
   projectStore.applyUntrackedEdit((current) => ({ ...current, isClickEnabled: false, ...project }));
   if (isPlaying) transport.togglePlayback();

@@ -1,7 +1,10 @@
 import type { Page } from 'playwright-core';
 
+import { SnapshotIndex } from '../../../modules/audio-engine/src';
+import { TICKS_PER_QUARTER } from '../../../src/domain/musicalTime';
 import type { Project } from '../../../src/domain/project';
-import { dragSlider, getLoopPad, openLoopAdjust, recordLoop } from '../../browser/loopActions';
+import type { GestureEvent } from '../../../src/session/looper/trackMachine';
+import { dragSlider, getLoopPad, openLoopAdjust } from '../../browser/loopActions';
 import { getButton, turnToFace } from '../../browser/previewPage';
 import type { Scenario } from '../scenario';
 
@@ -9,6 +12,29 @@ function changeProject(page: Page, changes: Partial<Project>): Promise<void> {
   return page.evaluate(
     (fields) => preview.session.projectStore.applyEdit((project) => ({ ...project, ...fields })),
     changes,
+  );
+}
+
+function sendToTrack(page: Page, trackIndex: number, type: GestureEvent['type']): Promise<void> {
+  return page.evaluate(
+    (request) => preview.session.looper.tracks[request.trackIndex].send({ type: request.type }),
+    { trackIndex, type },
+  );
+}
+
+/** Runs the engine to `beat`, counted from 1:1, and pauses it there for as long as a picture takes. */
+async function playToBeat(page: Page, beat: number): Promise<void> {
+  await page.evaluate(
+    async ({ tick, indexes }) => {
+      await preview.soundCard.setPaused(false);
+      for (let hasArrived = false; !hasArrived;) {
+        await new Promise((resolve) => setTimeout(resolve, 10));
+        const snapshot = preview.session.engine.readSnapshot();
+        hasArrived = snapshot[indexes.isPlaying] === 1 && snapshot[indexes.tick] >= tick;
+      }
+      await preview.soundCard.setPaused(true);
+    },
+    { tick: beat * TICKS_PER_QUARTER, indexes: SnapshotIndex },
   );
 }
 
@@ -20,44 +46,51 @@ const captureLocked: Scenario = async (page, capture) => {
   await capture('perform-locked');
   await page.evaluate(() => preview.system.setState({ permission: 'granted' }));
   await getButton(page, 'INPUT').click();
+  await getButton(page, 'INPUT').waitFor({ state: 'hidden' });
 };
 
 const captureRecording: Scenario = async (page, capture) => {
-  // A slow bar holds each state long enough for its picture.
-  await changeProject(page, { bpm: 40 });
-  await getLoopPad(page, 1, 'empty').click();
-  await capture('perform-count-in');
-  await getButton(page, 'Stop').click();
-
   await changeProject(page, { bpm: 96, recordLengthBars: 4 });
-  await recordLoop(page, 1);
+  await sendToTrack(page, 0, 'padActivated');
+  await playToBeat(page, -2.7);
+  await capture('perform-count-in');
+
+  await playToBeat(page, 17);
   await changeProject(page, { recordLengthBars: 1 });
-  await recordLoop(page, 2);
-  await getLoopPad(page, 2).click();
+  await sendToTrack(page, 1, 'padActivated');
+  await playToBeat(page, 25);
+  await sendToTrack(page, 1, 'padActivated');
   await changeProject(page, { recordLengthBars: null });
-  await getLoopPad(page, 3).click();
-  await page.getByText('REC 2:3').waitFor();
+  await sendToTrack(page, 2, 'padActivated');
+  await playToBeat(page, 37.2);
   await capture('perform-recording');
-  await page.getByText(/REC \d+:1/).waitFor();
-  await getLoopPad(page, 4).click();
+
+  await changeProject(page, { recordLengthBars: 1 });
+  await sendToTrack(page, 3, 'padActivated');
+  await playToBeat(page, 37.4);
   await capture('perform-armed');
-  await getLoopPad(page, 4, 'recording').click();
-  await getLoopPad(page, 4, 'playing').waitFor();
+  await playToBeat(page, 45.5);
   await capture('perform-playing');
-  await getButton(page, 'DUB loop 1').click();
+
+  await sendToTrack(page, 0, 'dubPressed');
+  await playToBeat(page, 46);
   await capture('perform-overdub');
-  await getButton(page, 'Undo').click();
-  await getLoopPad(page, 3).dblclick();
+  await page.evaluate(() => preview.session.history.undo());
+  await sendToTrack(page, 2, 'clearRequested');
   await capture('perform-clear-prompt');
   await getButton(page, 'CANCEL').click();
 };
 
 const captureLoopAdjust: Scenario = async (page, capture) => {
+  await getButton(page, 'Stop').click();
   await openLoopAdjust(page, 1);
   await dragSlider(page, 'Loop start', 36);
   await dragSlider(page, 'Loop end', -36);
   await getButton(page, 'PLAY LOOP').click();
+  await page.evaluate(() => preview.session.transport.togglePlayback());
+  await playToBeat(page, 5);
   await capture('loop-adjust');
+  await getButton(page, 'Stop').click();
   await page.getByRole('slider', { name: 'Loop start' }).dblclick();
   await capture('loop-adjust-zoomed');
   await turnToFace(page, 'Perform');

@@ -60,7 +60,10 @@ export function TrimDisplay({ trackIndex, loop, ...size }: TrimDisplayProps): Re
   );
   const zoomGesture = useMemo(() => {
     const doubleTap = Gesture.Tap().runOnJS(true).withTestId('Loop waveform double tap');
-    return Gesture.Simultaneous(pinchGesture.withTestId('Loop waveform pinch'), doubleTap.numberOfTaps(2).onStart(stepZoom));
+    return Gesture.Simultaneous(
+      pinchGesture.withTestId('Loop waveform pinch'),
+      doubleTap.numberOfTaps(2).onStart(stepZoom),
+    );
   }, [pinchGesture, stepZoom]);
 
   const color = getLoopColor(trackIndex);

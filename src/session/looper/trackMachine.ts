@@ -7,7 +7,7 @@ export const DOUBLE_TAP_TIMEOUT_MS = 280;
 
 export type TrackState = 'empty' | 'armed' | 'recording' | 'playing' | 'muted' | 'overdubbing';
 
-type GestureEvent = {
+export type GestureEvent = {
   type:
     | 'padTouched'
     | 'padReleased'
