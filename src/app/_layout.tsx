@@ -1,13 +1,14 @@
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
 
 import { FailureScreen } from '../body/FailureScreen';
 import { LaunchScreen } from '../body/LaunchScreen';
 import { Shell } from '../body/Shell';
 import { useLaunch } from '../body/useLaunch';
 import { colors } from '../controls';
-import { useSession } from '../session/react/hooks';
 import { NewerDatabaseError } from '../storage/openDatabase';
+
+export { CrashScreen as ErrorBoundary } from '../body/CrashScreen';
 
 const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.backdrop } };
 const MODAL_OPTIONS = {
@@ -41,25 +42,6 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="tutorial" options={MODAL_OPTIONS} />
         </Stack>
       )}
-    </Shell>
-  );
-}
-
-export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const { services, takes } = useSession();
-  useEffect(() => {
-    services.logError(error);
-    // The transport keys are gone with the instrument, so nothing may keep playing or recording.
-    void takes.finishAllTakes();
-  }, [services, takes, error]);
-  return (
-    <Shell>
-      <FailureScreen
-        title="Something went wrong"
-        advice="Your project and your recordings are safe. Try again to carry on where you were."
-        error={error}
-        onRetry={retry}
-      />
     </Shell>
   );
 }

@@ -66,7 +66,7 @@ const FaceControls = memo(function FaceControls({ faceId }: { faceId: FaceId }):
   const Controls = FACE_COMPONENTS[faceId];
   return (
     <HighlightTarget name="face" style={styles.controls}>
-      {Controls && <Controls />}
+      <Controls />
     </HighlightTarget>
   );
 });

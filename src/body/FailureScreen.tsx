@@ -6,10 +6,18 @@ import { Panel } from './frame/Panel';
 import { Stage } from './frame/Stage';
 import { WoodFrame } from './frame/WoodFrame';
 
-type FailureScreenProps = { title: string; advice: string; error: unknown; onRetry: () => void };
+type FailureScreenProps = {
+  title: string;
+  advice: string;
+  error: unknown;
+  onRetry: () => void;
+  /** Adds a button for the case that the open project is the cause. */
+  onNewProject?: () => void;
+};
 
 /** Replaces the instrument when it cannot run. It reads nothing from the project. */
-export function FailureScreen({ title, advice, error, onRetry }: FailureScreenProps): ReactElement {
+export function FailureScreen(props: FailureScreenProps): ReactElement {
+  const { title, advice, error, onRetry, onNewProject } = props;
   return (
     <Stage>
       {(layout) => (
@@ -33,6 +41,7 @@ export function FailureScreen({ title, advice, error, onRetry }: FailureScreenPr
               <View style={styles.grille}>
                 <Grille width={layout.content.width} height={layout.content.height / 4} />
               </View>
+              {onNewProject && <Button label="START A NEW PROJECT" onPress={onNewProject} />}
               <Button label="TRY AGAIN" variant="accent" onPress={onRetry} style={styles.retry} />
             </View>
           </Panel>

@@ -10,7 +10,7 @@ import { SamplerFace } from '../faces/sampler/SamplerFace';
 import type { FaceId } from '../session/navigation';
 
 /** Each component fills the content area below the transport strip. */
-export const FACE_COMPONENTS: Partial<Record<FaceId, ComponentType>> = {
+export const FACE_COMPONENTS: Record<FaceId, ComponentType> = {
   sampler: SamplerFace,
   perform: PerformFace,
   loopAdjust: LoopAdjustFace,

@@ -34,7 +34,11 @@ test.each(['perform', 'sampler', 'click', 'inputOutput', 'master'])(
   async (faceId) => {
     const onRender = jest.fn();
     const app = await renderApp({
-      wrapApp: (children) => <Profiler id="app" onRender={onRender}>{children}</Profiler>,
+      wrapApp: (children) => (
+        <Profiler id="app" onRender={onRender}>
+          {children}
+        </Profiler>
+      ),
     });
     act(() => app.session.navigation.goToFace(faceId));
     await app.advanceTime(1000);

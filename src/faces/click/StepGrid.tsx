@@ -6,7 +6,13 @@ import { colors, HighlightTarget, Led, Text, useFaceLayout } from '../../control
 import { CLICK_VOICES, type ClickGrid } from '../../domain/clickPattern';
 import { getMeter, getStepTicks } from '../../domain/musicalTime';
 import { usePlayPosition } from '../usePlayPosition';
-import { COUNT_ROW_HEIGHT, LINE_GAP, VOICE_LABEL_HEIGHT, type ClickLayout } from './clickLayout';
+import {
+  COUNT_ROW_HEIGHT,
+  GRID_BOTTOM_PADDING,
+  LINE_GAP,
+  VOICE_LABEL_HEIGHT,
+  type ClickLayout,
+} from './clickLayout';
 import { StepCell, VOICE_STYLES } from './StepCell';
 import type { StepColumn } from './stepLines';
 
@@ -86,7 +92,7 @@ function StepCount({ column, width, playingStepIndex }: StepCountProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: LINE_GAP },
+  grid: { gap: LINE_GAP, paddingBottom: GRID_BOTTOM_PADDING },
   row: { flexDirection: 'row', alignItems: 'center' },
   name: { height: VOICE_LABEL_HEIGHT },
   initial: { width: INITIAL_WIDTH, letterSpacing: 0 },

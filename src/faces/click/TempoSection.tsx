@@ -17,6 +17,7 @@ import { useDisplayedBpm } from '../../session/looper/hooks';
 import { TEMPO_LOCKED_MESSAGE } from '../../session/looper/tempo';
 import { useIsTakeActive, useProject, useSession } from '../../session/react/hooks';
 import { useGainControl } from '../useGainControl';
+import { STACKED_HEIGHT_RANGE } from './clickLayout';
 
 const BPM_PARAMETER: Parameter = {
   range: BPM_RANGE,
@@ -28,8 +29,8 @@ const BPM_PARAMETER: Parameter = {
   formatValue: (bpm) => bpm.toFixed(1),
 };
 
-/** Below this height the controls stand in one row. */
-const MIN_STACKED_HEIGHT = 128;
+/** What a single row needs beside the dial: its readout, TAP, LEVEL and TO MASTER. */
+const ROW_CONTROLS_WIDTH = 226;
 const READOUT_HEIGHT = 27;
 const SIDE_COLUMN_WIDTH = 148;
 
@@ -42,9 +43,9 @@ export function TempoSection({ height }: { height: number }): ReactElement {
   const dialSize = Math.min(height - 16, width - SIDE_COLUMN_WIDTH - 12);
   return (
     <View style={styles.section}>
-      {height < MIN_STACKED_HEIGHT ? (
+      {height < STACKED_HEIGHT_RANGE.min ? (
         <HighlightTarget name="click.tempo" style={[styles.row, { height }]}>
-          <TempoDial size={Math.min(height, width - 222)} readout="right" />
+          <TempoDial size={Math.min(height, width - ROW_CONTROLS_WIDTH)} readout="right" />
           <TapTempoButton text="TAP" style={styles.compactTap} />
           <ClickLevelKnob size={44} />
           <ClickToMasterToggle />

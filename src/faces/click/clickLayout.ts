@@ -1,5 +1,4 @@
 import { CLICK_VOICES } from '../../domain/clickPattern';
-import { clampToRange } from '../../domain/limits';
 
 export type ClickLayout = {
   tempoHeight: number;
@@ -10,9 +9,15 @@ export type ClickLayout = {
 
 export const COUNT_ROW_HEIGHT = 23;
 export const VOICE_LABEL_HEIGHT = 17;
-export const LINE_GAP = 6;
+export const LINE_GAP = 8;
+/** Room for the sides of the last row's keys. */
+export const GRID_BOTTOM_PADDING = 4;
 
-const TEMPO_HEIGHT_RANGE = { min: 70, max: 164 };
+/** The tempo controls stand in one row, or stack beside a large dial when this range fits. */
+const SINGLE_ROW_HEIGHT = 72;
+export const STACKED_HEIGHT_RANGE = { min: 128, max: 164 };
+const PREFERRED_CELL_HEIGHT = 44;
+const MAX_CELL_HEIGHT = 54;
 const SELECTOR_LABEL_HEIGHT = 17;
 const HINT_HEIGHT = 19;
 const SECTION_COUNT = 4;
@@ -22,18 +27,26 @@ export function getClickLayout(height: number, isShort: boolean, lineCount: numb
   const isWrapped = lineCount > 1;
   const selectorHeight = isShort ? 36 : 42;
   const rowGap = isWrapped ? 5 : isShort ? 6 : 9;
-  const sectionGap = isShort ? 6 : 15;
+  const sectionGap = isShort ? 7 : 15;
   const rowCount = lineCount * CLICK_VOICES.length;
   const fixedHeight =
     2 * (SELECTOR_LABEL_HEIGHT + selectorHeight) +
     HINT_HEIGHT +
+    GRID_BOTTOM_PADDING +
     (SECTION_COUNT - 1) * sectionGap +
     lineCount * COUNT_ROW_HEIGHT +
     (lineCount - 1) * LINE_GAP +
     rowCount * (rowGap + (isWrapped ? 0 : VOICE_LABEL_HEIGHT));
 
   const flexibleHeight = height - fixedHeight;
-  const tempoHeight = clampToRange(flexibleHeight - rowCount * 44, TEMPO_HEIGHT_RANGE);
-  const cellHeight = Math.min(54, Math.floor((flexibleHeight - tempoHeight) / rowCount));
+  const spareHeight = flexibleHeight - rowCount * PREFERRED_CELL_HEIGHT;
+  const tempoHeight =
+    spareHeight < STACKED_HEIGHT_RANGE.min
+      ? SINGLE_ROW_HEIGHT
+      : Math.min(spareHeight, STACKED_HEIGHT_RANGE.max);
+  const cellHeight = Math.min(
+    MAX_CELL_HEIGHT,
+    Math.floor((flexibleHeight - tempoHeight) / rowCount),
+  );
   return { tempoHeight, cellHeight, rowGap, selectorHeight };
 }
