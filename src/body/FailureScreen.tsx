@@ -39,7 +39,7 @@ export function FailureScreen(props: FailureScreenProps): ReactElement {
                 </Text>
               </ScrollView>
               <View style={styles.grille}>
-                <Grille width={layout.content.width} height={layout.content.height / 4} />
+                <Grille width={layout.content.width} height={layout.content.isShort ? 42 : 150} />
               </View>
               {onNewProject && <Button label="START A NEW PROJECT" onPress={onNewProject} />}
               <Button label="TRY AGAIN" variant="accent" onPress={onRetry} style={styles.retry} />
