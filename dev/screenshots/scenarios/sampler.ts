@@ -57,7 +57,8 @@ const captureRecording: Scenario = async (page, capture) => {
   await getButton(page, 'Pad A7, empty').click();
   await capture('sampler-source-locked');
   await getButton(page, 'RECORD').click();
-  await page.getByText('0:02').waitFor();
+  await page.getByRole('timer').waitFor();
+  await page.waitForTimeout(2000);
   await capture('sampler-recording');
   await getButton(page, 'DONE').click();
 };

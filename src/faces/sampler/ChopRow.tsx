@@ -3,18 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DEFAULT_ONSET_SENSITIVITY } from '../../../modules/audio-engine/src';
-import { Button, colors, Knob, Selector, type Parameter } from '../../controls';
+import { Button, colors, Knob, Selector, useFaceLayout, type Parameter } from '../../controls';
 import { GRID_DIVISIONS } from '../../domain/chopMarkers';
 import { DEFAULT_GRID_DIVISIONS } from '../../domain/pad';
 import { CHOP_MODES } from '../../domain/project';
 import { useSession } from '../../session/react/hooks';
 import { formatCount } from './formatting';
-import {
-  NO_SOUND_REASON,
-  useChopPreview,
-  useEmptyPadReason,
-  useSelectedSource,
-} from './useSampler';
+import { useChopPreview, usePadDisabledReason, useSelectedSource } from './useSampler';
 
 const MODE_OPTIONS = CHOP_MODES.map((mode) => ({ value: mode, label: mode.toUpperCase() }));
 const KNOB_SIZE = 44;
@@ -34,18 +29,19 @@ const SENSITIVITY_PARAMETER: Parameter = {
   formatValue: (sensitivity) => sensitivity.toFixed(2),
 };
 
-export function ChopRow(): ReactElement {
+export function ChopRow({ height }: { height: number }): ReactElement {
   const { chopper } = useSession().sampler;
   const mode = useSelectedSource((source) => source.chopMode) ?? 'grid';
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height }]}>
       <Selector
         label="Chop mode"
         isLabelHidden
         options={MODE_OPTIONS}
         value={mode}
         onChange={chopper.setMode}
-        disabledReason={useEmptyPadReason()}
+        disabledReason={usePadDisabledReason()}
+        height={height - 2}
         style={styles.selector}
       />
       <View style={styles.setting}>
@@ -67,7 +63,7 @@ function GridKnob(): ReactElement {
       size={KNOB_SIZE}
       readout="right"
       value={useSelectedSource((source) => source.gridDivisions) ?? DEFAULT_GRID_DIVISIONS}
-      disabledReason={useEmptyPadReason()}
+      disabledReason={usePadDisabledReason()}
       onChange={(gridDivisions) => chopper.changeSettings({ gridDivisions })}
       onChangeEnd={chopper.endSettingsChange}
     />
@@ -86,6 +82,7 @@ function SensitivityKnob(): ReactElement {
       size={KNOB_SIZE}
       readout="right"
       value={useSelectedSource((source) => source.sensitivity) ?? DEFAULT_ONSET_SENSITIVITY}
+      disabledReason={usePadDisabledReason()}
       onChange={(sensitivity) => chopper.changeSettings({ sensitivity })}
       onChangeEnd={chopper.endSettingsChange}
     />
@@ -97,9 +94,11 @@ function ListenButton(): ReactElement {
   return (
     <Button
       label="LISTEN"
+      isCompact={useFaceLayout().isShort}
       trigger="touchDown"
       ledColor={colors.signal}
       isLatched={useStore(chopper, (state) => state.isListening)}
+      disabledReason={usePadDisabledReason()}
       onPress={chopper.toggleListening}
       style={styles.listenButton}
     />
@@ -109,13 +108,13 @@ function ListenButton(): ReactElement {
 function ChopButton(): ReactElement {
   const { chopper } = useSession().sampler;
   const isPreviewing = useStore(chopper, (state) => state.draft !== null);
+  const chopReason = useChopPreview((preview) => preview?.disabledReason);
   return (
     <Button
       label="CHOP"
+      isCompact={useFaceLayout().isShort}
       variant={isPreviewing ? 'accent' : 'dark'}
-      disabledReason={useChopPreview((preview) =>
-        preview ? preview.disabledReason : NO_SOUND_REASON,
-      )}
+      disabledReason={usePadDisabledReason() ?? chopReason}
       onPress={chopper.commitChop}
       style={styles.chopButton}
     />
@@ -123,7 +122,7 @@ function ChopButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 5, marginTop: 2, marginBottom: 1 },
   selector: { flex: 1 },
   setting: { width: 94 },
   listenButton: { marginHorizontal: 3 },

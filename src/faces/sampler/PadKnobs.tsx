@@ -15,7 +15,7 @@ import type { NumericPadSetting } from '../../domain/pad';
 import type { PadMode } from '../../domain/project';
 import { useSession } from '../../session/react/hooks';
 import { PAD_KNOBS } from './padParameters';
-import { useEmptyPadReason, useSelectedPad } from './useSampler';
+import { usePadDisabledReason, useSelectedPad } from './useSampler';
 
 type RowProps = { knobSize: number };
 
@@ -54,7 +54,7 @@ function PadKnob({ setting, size }: { setting: NumericPadSetting; size: number }
       parameter={parameter}
       size={size}
       value={useSelectedPad((pad) => pad.settings[setting] * scale)}
-      disabledReason={useEmptyPadReason()}
+      disabledReason={usePadDisabledReason()}
       onChange={(value) => editor.changeSetting(setting, value / scale)}
       onChangeEnd={() => editor.endSettingChange(setting)}
       style={styles.column}
@@ -65,7 +65,7 @@ function PadKnob({ setting, size }: { setting: NumericPadSetting; size: number }
 function ModeButton({ keyHeight }: { keyHeight: number }): ReactElement {
   const { editor } = useSession().sampler;
   const mode = useSelectedPad((pad) => pad.settings.mode);
-  const disabledReason = useEmptyPadReason();
+  const disabledReason = usePadDisabledReason();
   return (
     <Touchable
       label="MODE"

@@ -28,12 +28,19 @@ export const SamplePad = memo(function SamplePad(props: SamplePadProps): ReactEl
   const audioId = useProject((project) => findPadSource(project, padIndex)?.audioFile.id ?? null);
   const status = useAudioStatus(audioId);
   const isListening = useStore(chopper, (state) => state.isListening);
+  const isOneShot = useProject((project) => project.pads[padIndex].settings.mode === 'oneShot');
   const light = usePadLight(padIndex);
 
   const padName = getPadName(padIndex);
   const description = status === 'failed' ? `${soundName}, missing` : (soundName ?? 'empty');
   const isPlayable = status === 'ready' || isListening;
   const rubberColor = isPlayable ? color : mixColors(color, UNLIT_RUBBER_COLOR, UNLIT_AMOUNT);
+
+  // A screen reader's activation is too short for a pad that sounds only while it is held.
+  const holdActions = [
+    { label: 'Hold', onActivate: () => pads.pressPad(padIndex) },
+    { label: 'Let go', onActivate: () => pads.releasePad(padIndex) },
+  ];
 
   function renderLegend(): ReactElement {
     if (isListening) return <Legend text={'TAP TO\nCUT'} />;
@@ -47,6 +54,7 @@ export const SamplePad = memo(function SamplePad(props: SamplePadProps): ReactEl
     <Touchable
       label={`Pad ${padName}, ${description}`}
       hitSlop={HIT_SLOP}
+      actions={isOneShot ? undefined : holdActions}
       onPressIn={() => pads.pressPad(padIndex)}
       onPressOut={() => pads.releasePad(padIndex)}
       onPress={() => pads.tapPad(padIndex, createSamplingViews(color))}

@@ -11,11 +11,12 @@ import { SwitchRow } from './SwitchRow';
 
 export function SamplerFace(): ReactElement {
   const faceLayout = useFaceLayout();
-  const { displayHeight, knobSize, padWidth, padHeight } = getSamplerLayout(faceLayout);
+  const { displayHeight, chopRowHeight, knobSize, padWidth, padHeight } =
+    getSamplerLayout(faceLayout);
   return (
     <View style={styles.face}>
       <SampleDisplay width={faceLayout.width} height={displayHeight} />
-      <ChopRow />
+      <ChopRow height={chopRowHeight} />
       <ToneRow knobSize={knobSize} />
       <EnvelopeRow knobSize={knobSize} />
       <SwitchRow />

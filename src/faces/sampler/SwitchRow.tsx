@@ -6,7 +6,7 @@ import { Button, colors, Selector, Text, useIsFaceVisible } from '../../controls
 import { BANK_NAMES } from '../../domain/pad';
 import { useProject, useSession } from '../../session/react/hooks';
 import { PatternProgress } from './PatternProgress';
-import { NO_SOUND_REASON, useEmptyPadReason, useSelectedPad } from './useSampler';
+import { NO_SOUND_REASON, usePadDisabledReason, useSelectedPad } from './useSampler';
 
 const BANK_OPTIONS = BANK_NAMES.map((label, value) => ({ label, value }));
 
@@ -67,7 +67,7 @@ function SettingButton({ label, setting }: SettingButtonProps): ReactElement {
       isCompact
       variant={isOn ? 'dark' : 'light'}
       isLatched={isOn}
-      disabledReason={useEmptyPadReason()}
+      disabledReason={usePadDisabledReason()}
       onPress={() => editor.toggleSetting(setting)}
     />
   );
@@ -108,8 +108,9 @@ function PatternButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
-  bank: { width: 94 },
+  // The margin clears the keys' sides and the selected pad's outline.
+  row: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: 6 },
+  bank: { width: '29%' },
   group: { gap: 4 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   buttons: { flexDirection: 'row', gap: 4 },

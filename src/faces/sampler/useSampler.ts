@@ -6,18 +6,30 @@ import type { ChopPreview } from '../../session/sampler/chopPreview';
 
 export const NO_SOUND_REASON = 'Tap a pad to sample a sound first';
 
+const STATUS_REASONS = {
+  loading: 'The sound is still loading',
+  failed: "This pad's sound is missing",
+  ready: null,
+};
+
 /** Renders only when the value changes, so `getValue` must return a stable reference. */
 export function useSamplerValue<Value>(
   getValue: (project: Project, selectedPadIndex: number) => Value,
 ): Value {
-  const { projectStore, sampler } = useSession();
+  const { projectStore, audioCache, sampler } = useSession();
   const subscribe = useCallback(
     (listener: () => void) => {
-      const stores = [projectStore, sampler.selection, sampler.chopper, sampler.analysis];
+      const stores = [
+        projectStore,
+        audioCache,
+        sampler.selection,
+        sampler.chopper,
+        sampler.analysis,
+      ];
       const unsubscribes = stores.map((store) => store.subscribe(listener));
       return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
     },
-    [projectStore, sampler],
+    [projectStore, audioCache, sampler],
   );
   return useSyncExternalStore(subscribe, () =>
     getValue(projectStore.getProject(), sampler.selection.getState().padIndex),
@@ -43,9 +55,14 @@ export function useChopPreview<Value>(select: (preview: ChopPreview | null) => V
   return useSamplerValue(() => select(chopper.getPreview()));
 }
 
-/** Why the controls of the selected pad are disabled; null when it has a sound. */
-export function useEmptyPadReason(): string | null {
-  return useSelectedPad((pad) => (pad.sourceId === null ? NO_SOUND_REASON : null));
+/** Why the controls of the selected pad are disabled; null when it can play. */
+export function usePadDisabledReason(): string | null {
+  const { audioCache } = useSession();
+  return useSamplerValue((project, padIndex) => {
+    const source = findPadSource(project, padIndex);
+    if (!source) return NO_SOUND_REASON;
+    return STATUS_REASONS[audioCache.getState()[source.audioFile.id] ?? 'loading'];
+  });
 }
 
 /** For plain data that `getValue` builds anew on each call: renders only when its content changes. */

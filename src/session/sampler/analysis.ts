@@ -4,6 +4,7 @@ import type { Onset } from '../../../modules/audio-engine/src';
 import { getDurationSeconds } from '../../domain/audioFile';
 import type { SampleSource } from '../../domain/project';
 import type { SessionCore } from '../sessionCore';
+import { hasErrorCode } from './importErrors';
 
 /** Enough for the unzoomed display, and for the thumbnail of a short slice of a long source. */
 export const OVERVIEW_PEAK_COUNT = 2048;
@@ -34,7 +35,8 @@ export function createAnalysis(core: SessionCore): Analysis {
       },
       (error: unknown) => {
         startedJobs.delete(name);
-        services.logError(error);
+        // An undo may unload the audio before its job starts.
+        if (!hasErrorCode(error, 'audioNotLoaded')) services.logError(error);
       },
     );
   }

@@ -15,8 +15,8 @@ const FAILURE_TEXTS: Partial<Record<EngineErrorCode, (fileName: string) => Promp
     message: `The sound in “${fileName}” can't be read. Download or export it again.`,
   }),
   unsupportedFormat: (fileName) => ({
-    title: "This isn't a sound file",
-    message: `This phone finds no audio it can play in “${fileName}”. WAV, AIFF, MP3, AAC and FLAC all work.`,
+    title: 'No sound found in this file',
+    message: `“${fileName}” is not audio, or it is damaged or copy-protected. WAV, AIFF, MP3, AAC and FLAC files work.`,
   }),
   fileNotFound: (fileName) => ({
     title: 'This file is gone',

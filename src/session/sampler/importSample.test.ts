@@ -120,7 +120,7 @@ describe.each([
     replaceText(TONE_WAV, 'data', 'junk'),
     'This file is damaged',
   ],
-  ['a text file', Buffer.from('These are my notes, not audio.'), "This isn't a sound file"],
+  ['a text file', Buffer.from('These are my notes, not audio.'), 'No sound found in this file'],
 ])('%s', (_, bytes, expectedTitle) => {
   test('gets a message that names the cause and the file', async () => {
     const harness = await startSamplerHarness();

@@ -45,6 +45,10 @@ function startTake({ core, device, takes }: RecordingDependencies, request: Samp
   const prompt = prompts.showPrompt({
     ...request.heading,
     title: 'Recording',
+    message:
+      maxSeconds < MAX_SAMPLE_SECONDS
+        ? 'The project is nearly full, so there is less time.'
+        : undefined,
     content: request.views.renderRecording(maxSeconds),
     actions: [
       { label: 'DISCARD', onPress: () => takes.discardTake(takeId) },

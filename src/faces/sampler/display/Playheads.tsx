@@ -21,7 +21,7 @@ type PlayheadProps = TimeAxis & {
 };
 
 /** Follows the position that is heard, without a React render. */
-export function Playhead(props: PlayheadProps): ReactElement {
+function Playhead(props: PlayheadProps): ReactElement {
   const { snapshotIndex, rate, minSeconds, maxSeconds, startSeconds, pointsPerSecond, width } =
     props;
   const { snapshot, audibleOffsetSeconds } = useLiveState();
@@ -53,24 +53,28 @@ function PadPlayhead(props: TimeAxis & { padIndex: number; sampleRate: number })
   );
 }
 
-/** One playhead for each slice of the selected source, and one for its audition. */
-export const Playheads = memo(function Playheads(props: TimeAxis & { sampleRate: number }) {
-  const { sampleRate, ...axis } = props;
-  const padIndexes = useStructuralSamplerValue(getSlicePadIndexes);
+/** The position of the engine's audition. */
+export function AuditionPlayhead(axis: TimeAxis): ReactElement {
+  const snapshotIndex = SnapshotIndex.auditionSeconds;
   return (
-    <>
-      {padIndexes.map((padIndex) => (
-        <PadPlayhead key={padIndex} {...axis} padIndex={padIndex} sampleRate={sampleRate} />
-      ))}
-      <Playhead
-        {...axis}
-        snapshotIndex={SnapshotIndex.auditionSeconds}
-        rate={1}
-        minSeconds={0}
-        maxSeconds={Infinity}
-      />
-    </>
+    <Playhead
+      {...axis}
+      snapshotIndex={snapshotIndex}
+      rate={1}
+      minSeconds={0}
+      maxSeconds={Infinity}
+    />
   );
+}
+
+/** One playhead for each slice of the selected source. */
+export const PadPlayheads = memo(function PadPlayheads(
+  props: TimeAxis & { sampleRate: number },
+): ReactElement[] {
+  const padIndexes = useStructuralSamplerValue(getSlicePadIndexes);
+  return padIndexes.map((padIndex) => (
+    <PadPlayhead key={padIndex} {...props} padIndex={padIndex} />
+  ));
 });
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ import type { DisplayModel } from './displayModel';
 import { BAR_PITCH, drawWaveform } from './drawWaveform';
 import { getHandles } from './handles';
 import { HandleSliders } from './HandleSliders';
-import { Playheads } from './Playheads';
+import { AuditionPlayhead, PadPlayheads } from './Playheads';
 import { useWaveformGesture } from './useWaveformGesture';
 import { getBarLevels } from './waveformBars';
 
@@ -76,6 +76,12 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
   const surface = { model, handles, viewportControl, isZoomed, width, height };
   const gesture = useWaveformGesture({ ...surface, inset: WAVEFORM_INSET });
 
+  const timeAxis = {
+    startSeconds: viewport.startSample / sampleRate,
+    pointsPerSecond: (width * sampleRate) / viewport.sampleCount,
+    width,
+  };
+
   const picture = useMemo(
     () =>
       createPicture((canvas) => {
@@ -92,14 +98,8 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
           <Picture picture={picture} />
         </Canvas>
         <View style={[styles.overlay, { width, height }]}>
-          {isVisible && (
-            <Playheads
-              sampleRate={sampleRate}
-              startSeconds={viewport.startSample / sampleRate}
-              pointsPerSecond={(width * sampleRate) / viewport.sampleCount}
-              width={width}
-            />
-          )}
+          {isVisible && <PadPlayheads {...timeAxis} sampleRate={sampleRate} />}
+          {isVisible && model.kind === 'preview' && <AuditionPlayhead {...timeAxis} />}
           <HandleSliders
             handles={handles}
             audioFile={audioFile}

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import { SnapshotIndex } from '../../../../modules/audio-engine/src';
 import { Button, colors, Display, getDragGain, Text, Waveform } from '../../../controls';
 import { MAX_SAMPLE_SECONDS } from '../../../domain/limits';
 import type { ExcerptPicker } from '../../../session/sampler/excerptPicker';
 import { PositionSlider } from '../../waveform/PositionSlider';
-import { Playhead } from '../display/Playheads';
+import { AuditionPlayhead } from '../display/Playheads';
 import { getDisplayGain } from '../display/waveformBars';
 import { formatClock } from '../formatting';
 import { useContentWidth } from './useContentWidth';
@@ -108,11 +107,7 @@ function ExcerptWaveform(props: ExcerptViewProps & { width: number }): ReactElem
               <Waveform peaks={peaks} width={width} height={WAVEFORM_HEIGHT} color={color} />
             </View>
             <View style={styles.windowFrame} />
-            <Playhead
-              snapshotIndex={SnapshotIndex.auditionSeconds}
-              rate={1}
-              minSeconds={0}
-              maxSeconds={MAX_SAMPLE_SECONDS}
+            <AuditionPlayhead
               startSeconds={0}
               pointsPerSecond={pointsPerSecond}
               width={windowWidth}

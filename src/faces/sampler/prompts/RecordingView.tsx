@@ -10,10 +10,12 @@ import {
   Display,
   Led,
   Meter,
+  resamplePeaks,
   Text,
   useAnimatedState,
 } from '../../../controls';
 import { useLiveState } from '../../../session/react/LiveStateProvider';
+import { BAR_PITCH } from '../display/drawWaveform';
 import { formatClock } from '../formatting';
 import { useContentWidth } from './useContentWidth';
 
@@ -29,16 +31,27 @@ export function RecordingView(props: { maxSeconds: number; color: string }): Rea
       snapshot.value[SnapshotIndex.inputLevelRight],
     ),
   );
+  const barCount = Math.max(1, Math.floor(width / BAR_PITCH));
   const path = useDerivedValue(() => {
-    const { takePeaks } = SnapshotIndex;
-    // The square root lifts the quiet sounds that a phone's microphone usually records.
-    const peaks = snapshot.value.slice(takePeaks, takePeaks + TAKE_PEAK_COUNT).map(Math.sqrt);
-    return createWaveformPath(peaks, { width, height: WAVEFORM_HEIGHT });
+    const { takePeaks, takeSeconds, takeSecondsPerPeak } = SnapshotIndex;
+    const values = snapshot.value;
+    const filledFraction =
+      values[takeSeconds] / (values[takeSecondsPerPeak] * TAKE_PEAK_COUNT) || 0;
+    const bars = resamplePeaks(values.slice(takePeaks, takePeaks + TAKE_PEAK_COUNT), barCount)
+      .slice(0, Math.ceil(filledFraction * barCount))
+      // The square root lifts the quiet sounds that a phone's microphone usually records.
+      .map((peak) => Math.sqrt(peak));
+    return createWaveformPath(bars, {
+      width: bars.length * BAR_PITCH,
+      height: WAVEFORM_HEIGHT,
+      barPitch: BAR_PITCH,
+    });
   });
   return (
     <Display style={styles.display}>
       <TimeLeft maxSeconds={props.maxSeconds} />
       <View onLayout={handleLayout}>
+        <View style={styles.baseline} />
         <Canvas style={styles.waveform}>
           <Path path={path} color={props.color} />
         </Canvas>
@@ -70,5 +83,13 @@ const styles = StyleSheet.create({
   display: { padding: 12, gap: 8 },
   times: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   elapsed: { flex: 1 },
+  baseline: {
+    position: 'absolute',
+    top: (WAVEFORM_HEIGHT - 1) / 2,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.displayUnlit,
+  },
   waveform: { height: WAVEFORM_HEIGHT },
 });
