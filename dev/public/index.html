@@ -58,6 +58,26 @@
         padding: 6px;
         font: inherit;
       }
+      /* Like the phone's toast: a small dark pill that takes no touch from the box. */
+      #stand-ins [data-sonner-toaster],
+      #stand-ins [data-sonner-toast] {
+        pointer-events: none;
+      }
+      #stand-ins [data-sonner-toast] {
+        right: 0;
+        left: 0;
+        width: fit-content;
+        max-width: calc(100vw - 32px);
+        margin: 0 auto;
+        padding: 9px 18px;
+        border-color: #47423b;
+        border-radius: 20px;
+        background: #2c2926;
+        color: #f6efdd;
+        font:
+          14px/1.3 Barlow_600SemiBold,
+          sans-serif;
+      }
       @media (max-width: 899px) {
         body {
           gap: 0;
