@@ -23,7 +23,7 @@ const CENTRAL_HEADER_SIGNATURE = Buffer.from('PK\x01\x02');
 async function createSongBackup() {
   const harness = await startWithSong();
   const bytes = await createBackup(harness);
-  return { harness, bytes, project: harness.getProject(), entries: await readZip(bytes) };
+  return { harness, bytes, project: harness.getProject(), entries: readZip(bytes) };
 }
 
 function renameEntries(entries, rename) {
