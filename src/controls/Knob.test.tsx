@@ -65,7 +65,7 @@ test('takes a typed value through the host', () => {
 
 test('is adjustable by screen reader', () => {
   const { onChangeEnd } = renderKnob();
-  const slider = screen.getByRole('slider', { name: 'Decay', value: { text: '90 ms' } });
+  const slider = screen.getByRole('adjustable', { name: 'Decay', value: { text: '90 ms' } });
 
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

@@ -132,7 +132,6 @@ export function useAdjustable(props: AdjustableProps, travel: number): Adjustabl
   const position = convertValueToPosition(parameter, displayedValue);
   const accessibilityProps: ViewProps = {
     accessible: true,
-    role: 'slider',
     tabIndex: isFocusable ? 0 : -1,
     'aria-label': label,
     'aria-disabled': Boolean(disabledReason),
@@ -141,6 +140,7 @@ export function useAdjustable(props: AdjustableProps, travel: number): Adjustabl
     'aria-valuemax': 100,
     'aria-valuenow': Math.round(position * 100),
     'aria-valuetext': formatValueWithUnit(parameter, displayedValue),
+    // On iOS, role="slider" would replace this and remove the adjustable trait.
     accessibilityRole: 'adjustable',
     accessibilityHint: disabledReason ?? undefined,
     accessibilityActions: ACCESSIBILITY_ACTIONS,

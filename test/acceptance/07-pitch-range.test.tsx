@@ -23,7 +23,7 @@ describe('Pitch range', () => {
   test('+30 is clamped to +24', async () => {
     const sound = await playAtPitch('+30');
 
-    expect(screen.getByRole('slider', { name: 'Pitch' })).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable', { name: 'Pitch' })).toHaveAccessibilityValue({
       text: '+24 st',
     });
     expect(getToneAmplitude(sound, 4000)).toBeCloseTo(0.5, 2);

@@ -42,13 +42,13 @@ export async function renderLoopAdjust(loopOptions) {
 }
 
 export function getBracketSample(name) {
-  const { props } = screen.getByRole('slider', { name });
+  const { props } = screen.getByRole('adjustable', { name });
   return Number(props['aria-valuetext'].replace(/\D/g, ''));
 }
 
 /** The bracket's distance in points from the waveform's left edge. */
 export function getBracketX(name) {
-  return screen.getByRole('slider', { name }).props.style.at(-1).transform[0].translateX;
+  return screen.getByRole('adjustable', { name }).props.style.at(-1).transform[0].translateX;
 }
 
 /**

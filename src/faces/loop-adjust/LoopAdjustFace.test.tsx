@@ -61,7 +61,7 @@ test('repeats a held nudge button, as one undo step', async () => {
 test('moves a bracket by screen reader', async () => {
   const app = await renderLoopAdjust();
 
-  fireEvent(screen.getByRole('slider', { name: 'Loop end' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Loop end' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 

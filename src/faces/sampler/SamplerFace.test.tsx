@@ -9,6 +9,7 @@ import { openSamplerFace } from '../../../test/support/samplerFace';
 import { getBankRegions } from '../../../test/support/samplerProjects';
 import { getPeak } from '../../../test/support/signals';
 import { createToneSequence } from '../../../test/support/toneSequence';
+import { addPatternHit } from '../../domain/padPattern';
 
 const SLICE_FRAMES = 12_000;
 
@@ -21,7 +22,7 @@ async function openWithSlices(options) {
 
 /** The names of the buttons and sliders that `action` renders: each render gives them new props. */
 async function findRenderedControls(action) {
-  const controls = screen.getAllByRole(/^(button|slider)$/);
+  const controls = screen.getAllByRole(/^(button|adjustable)$/);
   const previousProps = controls.map((control) => control.props);
   await action();
   return controls
@@ -30,7 +31,14 @@ async function findRenderedControls(action) {
 }
 
 function getSlider(name) {
-  return screen.getByRole('slider', { name });
+  return screen.getByRole('adjustable', { name });
+}
+
+function getPadBrightness(padName) {
+  const [litLayer] = getButton(`Pad ${padName}, sound.wav`).findAll(
+    (node) => node.props.jestAnimatedStyle?.value.opacity !== undefined,
+  );
+  return litLayer.props.jestAnimatedStyle.value.opacity;
 }
 
 /** Drags 10 points to the right from the slider named `name`, `y` points below the waveform's top. */
@@ -112,6 +120,20 @@ describe('the display', () => {
 
     expect(getSlider('Sample end')).toHaveAccessibilityValue({ text: '0.245 seconds' });
   });
+});
+
+test('a pad is lit while the pattern plays it', async () => {
+  const app = await openWithSlices();
+  act(() => app.session.projectStore.applyEdit((project) => addPatternHit(project, 2, 0)));
+  await app.press('Play');
+
+  await app.processFrames(SLICE_FRAMES / 2);
+  await app.advanceTime(200);
+  const whileSounding = ['A1', 'A3'].map(getPadBrightness);
+  await app.processFrames(SLICE_FRAMES);
+  await app.advanceTime(200);
+
+  expect([...whileSounding, getPadBrightness('A3')]).toEqual([0, 1, 0]);
 });
 
 test('bank B has its own pads', async () => {

@@ -22,7 +22,6 @@ export function PositionSlider(props: PositionSliderProps): ReactElement {
   return (
     <View
       accessible
-      role="slider"
       accessibilityRole="adjustable"
       tabIndex={use(FocusableContext) ? 0 : -1}
       aria-label={props.label}
