@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { EngineError } from '../../../modules/audio-engine/src';
 import { createTemporaryDirectory } from '../../../test/support/cleanup';
 import { startSamplerHarness } from '../../../test/support/samplerHarness';
 import { addSound, EMPTY_PROJECT } from '../../../test/support/samplerProjects';
@@ -150,6 +151,17 @@ function replaceText(bytes, text, replacement) {
   copy.write(replacement, copy.indexOf(text));
   return copy;
 }
+
+test('full storage during decoding is not blamed on the file', async () => {
+  const decodeToWav = () => Promise.reject(new EngineError('diskFull', 'No space left'));
+  const harness = await startSamplerHarness({
+    wrapServices: (services) => ({ ...services, audioDecoder: { decodeToWav } }),
+  });
+
+  await harness.importFile(0, 'song.mp3', Buffer.from('ID3 and compressed frames'));
+
+  expect(harness.getPrompt().title).toBe('Your phone is full');
+});
 
 test('an import that would exceed 768 MB is refused', async () => {
   const harness = await startSamplerHarness();

@@ -32,6 +32,7 @@ async function decodeFile(
   const decoding = services.audioDecoder
     .decodeToWav(path, decodedPath, MAX_SHOWN_SECONDS + 1)
     .catch((error: unknown) => {
+      if (hasErrorCode(error, 'diskFull') || hasErrorCode(error, 'ioError')) throw error;
       throw new EngineError('unsupportedFormat', `decodeToWav (${path}) failed: ${error}`);
     })
     // The system decoder cannot be cancelled, so it may write its output after the caller's cleanup.
