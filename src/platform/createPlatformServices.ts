@@ -62,6 +62,7 @@ function createAudioDecoder(nativeModule: NativeAudioEngine): AudioDecoder {
 /** The phone's implementations of `Services`. It creates the process's one engine. */
 export function createPlatformServices(): Services {
   const nativeModule = requireNativeModule<NativeAudioEngine>('AudioEngine');
+  createDirectory('cache');
   nativeModule.createEngine(getAbsolutePath('documents'), getAbsolutePath('cache'));
 
   return {

@@ -27,10 +27,17 @@ export function findNames(text, pattern) {
 /** Returns the standard output. A failure throws with the standard error. */
 export function runCommand(command, commandArguments, { cwd = PROJECT_DIRECTORY, env = {} } = {}) {
   // Without a variant this is the release configuration, and Expo chooses its own NODE_ENV.
-  const { APP_VARIANT, NODE_ENV, JEST_WORKER_ID, ...inheritedEnv } = process.env;
+  const unsetEnv = { APP_VARIANT: undefined, NODE_ENV: undefined, JEST_WORKER_ID: undefined };
   return execFileSync(command, commandArguments, {
     cwd,
-    env: { ...inheritedEnv, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: {
+      ...process.env,
+      ...unsetEnv,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      ...env,
+    },
     encoding: 'utf8',
     stdio: 'pipe',
     maxBuffer: Infinity,

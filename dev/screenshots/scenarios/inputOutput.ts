@@ -37,14 +37,18 @@ const captureInputs: Scenario = async (page, capture) => {
   await page.getByRole('radio', { name: 'IN 2' }).click();
   await capture('io-long-name');
 
-  await setDevice(page, { route: BLUETOOTH_ROUTE, reportedRoundTripFrames: 9500 });
+  await setDevice(page, { route: BLUETOOTH_ROUTE });
   await capture('io-bluetooth');
 };
 
 const captureLatency: Scenario = async (page, capture) => {
+  // A real measurement ends sooner than a capture.
+  await page.evaluate(() => preview.session.device.setState({ isMeasuring: true }));
+  await capture('io-measuring');
+  await page.evaluate(() => preview.session.device.setState({ isMeasuring: false }));
+
   await setInputSignal(page, 'silence');
   await getButton(page, 'MEASURE').click();
-  await capture('io-measuring');
   await getButton(page, 'MEASURE AGAIN').waitFor();
   await capture('io-measurement-not-heard');
 

@@ -63,7 +63,7 @@ test('the latency can be typed and reset', async () => {
   fireEvent.changeText(screen.getByDisplayValue('10.0'), '12,5');
   await app.press('SET');
   await app.press('Latency, 12.5 ms');
-  await app.press('RESET TO 10.0 ms');
+  await app.press('RESET');
 
   expect(getButton('Latency, 10.0 ms')).toBeOnTheScreen();
 });

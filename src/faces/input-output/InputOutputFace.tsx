@@ -20,7 +20,9 @@ export function InputOutputFace(): ReactElement {
       <ChannelRow />
       <MonitorRow />
       <LatencyRow />
-      <SectionRule title="COMPUTER" />
+      <View style={styles.section}>
+        <SectionRule title="COMPUTER" />
+      </View>
       <ComputerStatus />
       <MidiClockRow />
       <AudioOutRow />
@@ -31,4 +33,5 @@ export function InputOutputFace(): ReactElement {
 
 const styles = StyleSheet.create({
   face: { flex: 1, justifyContent: 'space-between' },
+  section: { marginTop: 8, marginBottom: 3 },
 });

@@ -1,17 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
-import {
-  Button,
-  colors,
-  Display,
-  MIN_TOUCH_SIZE,
-  Text,
-  Touchable,
-  useAnimatedState,
-} from '../../controls';
+import { Button, colors, Display, MIN_TOUCH_SIZE, Text, Touchable } from '../../controls';
 import type { DeviceState } from '../../session/device/deviceStore';
 import { formatLatency } from '../../session/device/latency';
 import { getStoredRoundTripSeconds } from '../../session/device/routeRules';
@@ -26,12 +19,17 @@ function getHint({ isMeasuring, route }: DeviceState, isStored: boolean): string
   return route?.outputKind === 'bluetooth' ? 'Bluetooth adds delay' : 'Keeps takes in time';
 }
 
+/** Keeps its last value while the face is hidden. */
 function useReportedSeconds(): number {
   const snapshot = useVisibleLiveState()?.snapshot;
-  const seconds = useDerivedValue(
-    () => snapshot?.value[SnapshotIndex.reportedRoundTripSeconds] ?? 0,
+  const [reportedSeconds, setReportedSeconds] = useState(0);
+  useAnimatedReaction(
+    () => snapshot?.value[SnapshotIndex.reportedRoundTripSeconds],
+    (seconds, previous) => {
+      if (seconds !== undefined && seconds !== previous) scheduleOnRN(setReportedSeconds, seconds);
+    },
   );
-  return useAnimatedState(seconds, 0);
+  return reportedSeconds;
 }
 
 export function LatencyRow(): ReactElement {

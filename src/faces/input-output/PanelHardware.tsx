@@ -6,18 +6,30 @@ import {
   applyOpacity,
   colors,
   createFillPaint,
+  createLinearShader,
   createRadialShader,
   drawSpunMetal,
   getDiscTexture,
-  getGradientTexture,
+  getTexture,
   Screw,
   Text,
   TextureFill,
+  type TextureSpec,
 } from '../../controls';
 
 const JACK_SIZE = 44;
 const PLATE_RADIUS = 4;
 const BRASS = { colors: ['#c9a558', '#f3dea2', '#b8923f'], positions: [0, 0.4, 1] };
+
+const PLATE_TEXTURE: TextureSpec = {
+  width: 313,
+  height: 44,
+  scale: 1,
+  draw: (canvas) =>
+    canvas.drawPaint(
+      createFillPaint(createLinearShader({ x: 20, y: -42 }, { x: 293, y: 86 }, BRASS)),
+    ),
+};
 
 function drawJack(canvas: SkCanvas): void {
   drawSpunMetal(canvas, 1);
@@ -49,7 +61,7 @@ export function UsbPort({ isPlugged }: { isPlugged: boolean }): ReactElement {
 export function NamePlate(): ReactElement {
   return (
     <View aria-hidden style={styles.plate}>
-      <TextureFill texture={getGradientTexture(BRASS, 3)} borderRadius={PLATE_RADIUS} />
+      <TextureFill texture={getTexture('brass plate', PLATE_TEXTURE)} borderRadius={PLATE_RADIUS} />
       <Screw />
       <Text variant="label" style={styles.plateText}>
         POCKET MUSIC SAMPLER

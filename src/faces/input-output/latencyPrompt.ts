@@ -20,20 +20,17 @@ export function showLatencyPrompt(
     isPrimary: true,
     onPress: (text) => closeAndStore((parseDecimal(text) ?? 0) / 1000),
   };
-  const resetAction: PromptAction = {
-    label: `RESET TO ${formatLatency(reportedSeconds)}`,
-    onPress: () => closeAndStore(null),
-  };
+  const resetAction: PromptAction = { label: 'RESET', onPress: () => closeAndStore(null) };
   const prompt = prompts.showPrompt({
     title: 'Latency',
-    message: 'Raise it if your recordings sound late, and lower it if they sound early.',
+    message: `Raise it if takes sound late, lower it if early. The phone reports ${formatLatency(reportedSeconds)}.`,
     field: {
       label: `Milliseconds, 0 to ${ROUND_TRIP_RANGE_SECONDS.max * 1000}`,
       initialText: ((storedSeconds ?? reportedSeconds) * 1000).toFixed(1),
       keyboard: 'decimal',
       getError: (text) => (parseDecimal(text) === null ? 'Enter a number, such as 12.5' : null),
     },
-    actions: storedSeconds === null ? [setAction] : [setAction, resetAction],
+    actions: storedSeconds === null ? [setAction] : [resetAction, setAction],
     dismissAction: { label: 'CANCEL', onPress: () => prompt.close() },
   });
 }

@@ -21,7 +21,7 @@ export function followLifecycle(
 
   async function enterBackground(): Promise<void> {
     // Android reports its permission dialog as the background.
-    if (microphone.isRequestingPermission()) return;
+    if (!lifecycle.supportsBackgroundAudio && microphone.isRequestingPermission()) return;
     store.setState({ isForeground: false });
     if (!lifecycle.supportsBackgroundAudio) engine.stop();
     await lifecycle.waitMs(BACKGROUND_STOP_DELAY_MS);
