@@ -13,7 +13,7 @@ const MAX_FILE_STEM_CODE_UNITS = 78;
 export const projectNameSchema = yup
   .string()
   .transform((name: unknown) =>
-    typeof name === 'string' ? name.replace(/[\t\n\r]+/g, ' ').trim() : name,
+    typeof name === 'string' ? name.replace(/\p{Cc}+/gu, ' ').trim() : name,
   )
   .required('Give the project a name')
   .test(

@@ -25,7 +25,7 @@ export function createSession(services: Services) {
   const libraryStore = createLibraryStore();
   const autosave = createAutosave(core, libraryStore);
   const takes = createTakes(core, device, autosave);
-  const library = createLibrary(core, { takes, autosave, library: libraryStore });
+  const library = createLibrary(core, { device, takes, autosave, library: libraryStore });
   const transport = createTransport(core);
   const tempo = createTempo(core, takes);
   const looperContext = { ...core, device, takes, transport, tempo };

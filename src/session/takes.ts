@@ -11,31 +11,24 @@ import type { FinishedTake, TakeEndReason } from '../domain/take';
 import { getProjectDirectory } from '../storage/paths';
 import type { Device } from './device/createDevice';
 import type { Autosave } from './library/autosave';
-import { describeError } from './library/describeError';
-import { createStorageWarning } from './library/storageWarning';
+import { createRecordingGate, type RecordingGate } from './library/recordingGate';
 import type { SessionCore } from './sessionCore';
 
 /** Takes from `beginTake` until they are in the project or cancelled, oldest first. */
 export type TakesState = { activeTakeIds: readonly string[] };
 
-export type Takes = StoreApi<TakesState> & {
-  /**
-   * Calls `startRecording` once the input (if needed) and the storage allow a take, and not at all
-   * if the player declines. The call is synchronous when there is nothing to ask.
-   */
-  runWhenReadyToRecord(needsInput: boolean, startRecording: () => void): void;
-  /** Registers a take, whose destination the caller must send to the engine. */
-  beginTake(): TakeDestination;
-  discardTake(takeId: string): void;
-  /** Ends each active take on its next boundary, and resolves when none is active. */
-  endAllTakes(): Promise<void>;
-  /** Stops the transport and resolves when every active take is in the project or cancelled. */
-  finishAllTakes(): Promise<void>;
-  /** Adopts the takes that an earlier run left in the open project's directory. */
-  recoverTakes(): Promise<void>;
-  /** Measures the free storage on which the warning before a take is based. */
-  refreshFreeStorage(): Promise<void>;
-};
+export type Takes = StoreApi<TakesState> &
+  RecordingGate & {
+    /** Registers a take, whose destination the caller must send to the engine. */
+    beginTake(): TakeDestination;
+    discardTake(takeId: string): void;
+    /** Ends each active take on its next boundary, and resolves when none is active. */
+    endAllTakes(): Promise<void>;
+    /** Stops the transport and resolves when every active take is in the project or cancelled. */
+    finishAllTakes(): Promise<void>;
+    /** Adopts the takes that an earlier run left in the open project's directory. */
+    recoverTakes(): Promise<void>;
+  };
 
 const END_NOTICES: Partial<Record<TakeEndReason, string>> = {
   diskError: 'Storage is full. The recording ended and is kept.',
@@ -50,9 +43,9 @@ function getLoadedAudioId(project: Project, take: FinishedTake): string {
 
 /** The one path by which recordings of every kind enter the project. */
 export function createTakes(core: SessionCore, device: Device, autosave: Autosave): Takes {
-  const { services, engine, projectStore, audioCache, prompts } = core;
+  const { services, engine, projectStore, audioCache } = core;
   const store = createStore<TakesState>(() => ({ activeTakeIds: [] }));
-  const storageWarning = createStorageWarning(core);
+  const gate = createRecordingGate(core, device, autosave);
 
   const isActive = (takeId: string): boolean => store.getState().activeTakeIds.includes(takeId);
 
@@ -74,7 +67,7 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
     adoptTake(take);
     const notice = END_NOTICES[take.endReason];
     if (notice) services.showToast(notice, 'error');
-    void storageWarning.refreshFreeStorage();
+    void gate.refreshFreeStorage();
   }
 
   async function recoverTakes(): Promise<void> {
@@ -92,23 +85,6 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
     }
     if (projectStore.getProject() === previousProject) return;
     services.showToast('Recovered your last recording', 'notice');
-  }
-
-  /** A take is recoverable only in a project that the database knows. */
-  async function ensureStored(): Promise<boolean> {
-    try {
-      if (!autosave.isStored()) await autosave.saveNow();
-      return true;
-    } catch (error) {
-      const title = 'Recording needs a saved project';
-      void prompts.showMessage({ title, message: describeError(error) });
-      return false;
-    }
-  }
-
-  async function prepareToRecord(needsInput: boolean): Promise<boolean> {
-    if (needsInput && !(await device.requireInput())) return false;
-    return (await ensureStored()) && storageWarning.confirmRecording();
   }
 
   function endAllTakes(): Promise<void> {
@@ -137,20 +113,9 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
 
   return {
     ...store,
+    ...gate,
     endAllTakes,
     recoverTakes,
-    refreshFreeStorage: storageWarning.refreshFreeStorage,
-    runWhenReadyToRecord(needsInput, startRecording) {
-      const isInputReady = !needsInput || device.getState().isInputOpen;
-      if (isInputReady && autosave.isStored() && !storageWarning.isDue()) {
-        startRecording();
-        void storageWarning.checkAfterArming();
-      } else {
-        prepareToRecord(!isInputReady)
-          .then((isReady) => isReady && startRecording())
-          .catch(services.logError);
-      }
-    },
     beginTake() {
       const takeId = services.createUuid();
       const projectId = projectStore.getProject().id;

@@ -259,9 +259,12 @@ describe('while an export runs', () => {
     expect(harness.getPrompt()).toBeUndefined();
   });
 
-  test('the share sheet waits for a tap if the player is on another face', async () => {
+  test.each([
+    ['on another face', (harness) => harness.session.navigation.goToFace('perform')],
+    ['in another app', (harness) => harness.system.setState({ isForeground: false })],
+  ])('the share sheet waits for a tap if the player is %s', async (_, leave) => {
     const { harness, pause } = await startPausedExport();
-    harness.session.navigation.goToFace('perform');
+    leave(harness);
 
     pause.resume();
     await harness.settleUntil(() => harness.getPrompt()?.title === 'Your stems are ready');

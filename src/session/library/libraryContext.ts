@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Task } from '../../export/task';
 import type { StoredProject } from '../../storage/encodeProject';
 import type { Repository } from '../../storage/repository';
+import type { Device } from '../device/createDevice';
 import type { PromptText } from '../prompts';
 import type { SessionCore } from '../sessionCore';
 import type { Takes } from '../takes';
@@ -10,12 +11,19 @@ import type { Autosave } from './autosave';
 import { describeError, isCancellation } from './describeError';
 import type { LibraryStore } from './libraryStore';
 
-export type LibraryParts = { takes: Takes; autosave: Autosave; library: LibraryStore };
+export type LibraryParts = {
+  device: Device;
+  takes: Takes;
+  autosave: Autosave;
+  library: LibraryStore;
+};
 
 /** What the operations on projects share. */
 export type LibraryContext = SessionCore &
   LibraryParts & {
     repository: Repository;
+    /** Logs `error` and shows its cause, unless it is a cancellation. Returns null. */
+    reportFailure(title: string, error: unknown): null;
     /**
      * Runs `operation` after all earlier ones. A failure is shown under `failureTitle` and, like a
      * cancellation, resolves with null.
@@ -39,20 +47,20 @@ export function createLibraryContext(
   const { services, prompts, projectStore } = core;
   const mutex = new Mutex();
 
+  function reportFailure(title: string, error: unknown): null {
+    if (isCancellation(error)) return null;
+    services.logError(error);
+    void prompts.showMessage({ title, message: describeError(error) });
+    return null;
+  }
+
   return {
     ...core,
     ...parts,
     repository,
-    async runOperation(failureTitle, operation) {
-      try {
-        return await mutex.runExclusive(operation);
-      } catch (error) {
-        if (isCancellation(error)) return null;
-        services.logError(error);
-        void prompts.showMessage({ title: failureTitle, message: describeError(error) });
-        return null;
-      }
-    },
+    reportFailure,
+    runOperation: (failureTitle, operation) =>
+      mutex.runExclusive(operation).catch((error: unknown) => reportFailure(failureTitle, error)),
     runTask: (prompt, action) =>
       prompts.runWithProgress(prompt, (progress) => action({ ...progress, services })),
     async readProject(projectId) {

@@ -10,7 +10,6 @@ import { getPlayableProject } from '../engineSync/playableProject';
 import { getSetupCommands } from '../engineSync/setupCommands';
 import type { SessionCore } from '../sessionCore';
 import { addProject } from './copyProject';
-import { describeError } from './describeError';
 import type { LibraryContext } from './libraryContext';
 
 const EXPORTS = {
@@ -33,14 +32,14 @@ export function planProjectExport(
   return planExport(playableProject, { kind, repeatCount, sampleRate });
 }
 
-/** The share sheet must not cover a performance, so it waits if the box has been turned away. */
+/** The share sheet must not cover a performance, and cannot open from the background. */
 async function shareFile(
   context: LibraryContext,
   file: ExportedFile,
   title: string,
 ): Promise<void> {
-  const { navigation, prompts, services } = context;
-  if (navigation.getState().faceId === 'projects') {
+  const { navigation, device, prompts, services } = context;
+  if (navigation.getState().faceId === 'projects' && device.getState().isForeground) {
     services.showToast(title, 'done');
   } else {
     services.showToast(`${title} on Projects`, 'done');
@@ -50,9 +49,8 @@ async function shareFile(
   try {
     await services.shareFile(file.path, file.mimeType);
   } catch (error) {
-    services.logError(error);
+    context.reportFailure('Could not share the file', error);
     await services.fileSystem.deletePath(file.path).catch(services.logError);
-    void prompts.showMessage({ title: 'Could not share the file', message: describeError(error) });
   }
 }
 
@@ -108,15 +106,14 @@ function addBackup(context: LibraryContext, task: Task, path: string): Promise<P
 
 export async function restoreProject(context: LibraryContext): Promise<void> {
   const { services } = context;
+  const file = await services
+    .pickFile('backup')
+    .catch((error: unknown) => context.reportFailure('Could not read this file', error));
+  if (!file) return;
   await context.runOperation('Could not restore this file', async () => {
-    const file = await services.pickFile('backup');
-    if (!file) return;
-    try {
-      const prompt = { caption: file.name, title: 'Restoring' };
-      const { name } = await context.runTask(prompt, (task) => addBackup(context, task, file.path));
-      services.showToast(`Restored “${name}”`, 'done');
-    } finally {
-      await services.fileSystem.deletePath(file.path).catch(services.logError);
-    }
+    const prompt = { caption: file.name, title: 'Restoring' };
+    const { name } = await context.runTask(prompt, (task) => addBackup(context, task, file.path));
+    services.showToast(`Restored “${name}”`, 'done');
   });
+  await services.fileSystem.deletePath(file.path).catch(services.logError);
 }
