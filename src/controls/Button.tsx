@@ -20,7 +20,7 @@ export type ButtonProps = {
   value?: string;
   variant?: ButtonVariant;
   isCompact?: boolean;
-  /** Makes it a latching button, which stays down while true. */
+  /** Makes it a latching button, which stays down while true unless an LED shows that. */
   isLatched?: boolean;
   /** Adds an LED, which follows `ledLight` or else `isLatched`. */
   ledColor?: string;
@@ -67,7 +67,7 @@ export function Button(props: ButtonProps): ReactElement {
     >
       <Keycap
         finish={getKeyFinish(variant)}
-        isLatched={isLatched}
+        isLatched={isLatched && !ledColor}
         contentStyle={[styles.content, isCompact && styles.compactContent]}
       >
         {ledColor && <Led color={ledColor} light={props.ledLight ?? isLatched ?? false} />}
@@ -82,7 +82,7 @@ export function Button(props: ButtonProps): ReactElement {
           </Text>
         ) : null}
         {value ? (
-          <Text variant="value" numberOfLines={1} style={{ color }}>
+          <Text variant="value" numberOfLines={1} style={[styles.value, { color }]}>
             {value}
           </Text>
         ) : null}
@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
   content: { flexDirection: 'row', gap: 6, paddingHorizontal: 6 },
   compactContent: { gap: 4, paddingHorizontal: 5 },
   legend: { fontSize: 11.5, letterSpacing: 1.1 },
+  value: { marginTop: 1 },
   compactLegend: { fontSize: 10.5, letterSpacing: 0.6 },
 });
