@@ -1,0 +1,92 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+import {
+  createAudioEngine,
+  EngineError,
+  type AudioEngine,
+  type AudioEngineBinding,
+} from '../../modules/audio-engine/src';
+import type { AudioFormat } from '../../src/domain/audioFile';
+import { createNodeAudioDecoder } from '../stand-ins/nodeAudioDecoder';
+import { createDataDirectories, resolveAppPath } from '../stand-ins/nodeFileSystem';
+import { createNativeEngine, type NativeEngine } from './nativeEngine';
+
+/** Longer than any audio that the engine can load. */
+const MAX_SECONDS = 86_400;
+
+/** The engine at 48 kHz without a stream, for running jobs on files anywhere on this machine. */
+export type FileEngine = {
+  engine: AudioEngine;
+  nativeEngine: NativeEngine;
+  /** Blocks until a job that has been started ends. */
+  finishJob<Result>(job: Promise<Result>): Promise<Result>;
+  /** Returns the engine's path of a WAV or AIFF version of a file in any format. */
+  openInput(filePath: string): Promise<string>;
+  importFile(audioId: string, filePath: string): Promise<AudioFormat>;
+  /** Calls `write` with a path of the engine, and copies that file to `filePath` if it succeeds. */
+  writeOutput(filePath: string, write: (appPath: string) => Promise<unknown>): Promise<void>;
+  saveFile(audioId: string, filePath: string): Promise<void>;
+};
+
+function createFileEngine(temporaryDirectory: string): FileEngine {
+  const directories = createDataDirectories(temporaryDirectory);
+  const nativeEngine = createNativeEngine(directories);
+  // Jobs and commands use none of the binding's device functions.
+  const engine = createAudioEngine(nativeEngine as unknown as AudioEngineBinding);
+  let fileCount = 0;
+  const createAppPath = (): string => `cache/${fileCount++}`;
+
+  function finishJob<Result>(job: Promise<Result>): Promise<Result> {
+    nativeEngine.waitUntilIdle();
+    engine.pollEvents();
+    return job;
+  }
+
+  async function openInput(filePath: string): Promise<string> {
+    const appPath = createAppPath();
+    fs.symlinkSync(fs.realpathSync(filePath), resolveAppPath(directories, appPath));
+    try {
+      await finishJob(engine.inspectAudio({ path: appPath, maxSeconds: 0, peakCount: 0 }));
+      return appPath;
+    } catch (error) {
+      if (!(error instanceof EngineError) || error.code !== 'unsupportedFormat') throw error;
+    }
+    const decodedPath = createAppPath();
+    await createNodeAudioDecoder(directories).decodeToWav(appPath, decodedPath, MAX_SECONDS);
+    return decodedPath;
+  }
+
+  async function importFile(audioId: string, filePath: string): Promise<AudioFormat> {
+    return finishJob(engine.loadAudio({ audioId, path: await openInput(filePath) }));
+  }
+
+  const writeOutput: FileEngine['writeOutput'] = async (filePath, write) => {
+    const appPath = createAppPath();
+    await finishJob(write(appPath));
+    fs.copyFileSync(resolveAppPath(directories, appPath), filePath);
+    fs.rmSync(resolveAppPath(directories, appPath));
+  };
+
+  const saveFile: FileEngine['saveFile'] = (audioId, filePath) =>
+    writeOutput(filePath, (outputPath) =>
+      engine.saveAudio({ audioId, outputPath, startSeconds: 0, endSeconds: MAX_SECONDS }),
+    );
+
+  return { engine, nativeEngine, finishJob, openInput, importFile, writeOutput, saveFile };
+}
+
+/** Calls `run` with a new engine, then destroys the engine and its temporary files. */
+export async function runWithFileEngine<Result>(
+  run: (fileEngine: FileEngine) => Promise<Result>,
+): Promise<Result> {
+  const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'pocket-music-sampler-'));
+  const fileEngine = createFileEngine(temporaryDirectory);
+  try {
+    return await run(fileEngine);
+  } finally {
+    fileEngine.nativeEngine.destroy();
+    fs.rmSync(temporaryDirectory, { recursive: true });
+  }
+}
