@@ -14,7 +14,11 @@ module.exports = {
       ...nodeProject,
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: [...ignoredPaths, '<rootDir>/test/(browser|native)/'],
+      testPathIgnorePatterns: [
+        ...ignoredPaths,
+        '<rootDir>/test/(browser|native)/',
+        '<rootDir>/bench/soak/',
+      ],
     },
     {
       displayName: 'app',
