@@ -13,15 +13,6 @@ const TOAST_PRESETS = { done: 'done', notice: 'none', error: 'error' } as const;
 /** Shorter than LokiJS's default, so that a save survives a reload that follows at once. */
 const DATABASE_FLUSH_INTERVAL_MS = 50;
 
-/** Unlike a timer, a message is not delayed by 4 ms. */
-function waitForNextTask(): Promise<void> {
-  return new Promise((resolve) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = () => resolve(port1.close());
-    port2.postMessage(null);
-  });
-}
-
 export function createPageServices(
   { callRemote, engineCalls }: ServerConnection,
   device: SimulatedDevice,
@@ -49,7 +40,8 @@ export function createPageServices(
     triggerHaptic: () => undefined,
     setKeepAwake: () => undefined,
     createUuid: () => crypto.randomUUID(),
-    waitForIdle: waitForNextTask,
+    // Every file call waits for the server, which already lets the page run.
+    waitForIdle: () => Promise.resolve(),
     logError: console.warn,
   };
 }

@@ -1,4 +1,5 @@
 import { createFaults } from '../support/faults';
+import { runWithFileSizeLimit } from '../support/fileSizeLimit';
 import {
   answerOperation,
   applyEdit,
@@ -59,6 +60,20 @@ describe('a finished take', () => {
 
     expect(hasManifest(harness)).toBe(true);
   });
+});
+
+test('a take that fills the disk ends, says so and is there at the next launch', async () => {
+  const harness = await recordTone(0.5);
+
+  runWithFileSizeLimit(4 * SAMPLE_RATE, () => {
+    harness.soundCard.processFrames(3 * SAMPLE_RATE);
+    harness.nativeEngine.waitUntilIdle();
+  });
+  await harness.processFrames(2000);
+
+  expect(harness.toasts.at(-1).message).toBe('Storage is full. The recording ended and is kept.');
+  const output = await playProject(await relaunch(harness), SAMPLE_RATE);
+  expect(getToneAmplitude(output.subarray(0.8 * SAMPLE_RATE), 440)).toBeCloseTo(0.5, 2);
 });
 
 describe('after a crash', () => {
