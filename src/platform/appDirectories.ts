@@ -1,6 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 
 import { parsePath } from '../services';
+import { convertUriToPath, joinFileUri } from './fileUri';
 
 /** The app empties `cache/` at launch, so it must not be the directory in which Expo keeps fonts. */
 const ROOT_DIRECTORIES = {
@@ -11,12 +12,12 @@ const ROOT_DIRECTORIES = {
 /** The `file://` URI of a `documents/...` or `cache/...` path. */
 export function getUri(path: string): string {
   const { rootName, segments } = parsePath(path);
-  return Paths.join(ROOT_DIRECTORIES[rootName], ...segments);
+  return joinFileUri(ROOT_DIRECTORIES[rootName].uri, segments);
 }
 
 /** The path that native code opens for a `documents/...` or `cache/...` path. */
 export function getAbsolutePath(path: string): string {
-  return decodeURIComponent(new URL(getUri(path)).pathname).replace(/\/$/, '');
+  return convertUriToPath(getUri(path));
 }
 
 export function createDirectory(path: string): void {
