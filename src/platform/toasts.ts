@@ -1,10 +1,10 @@
 import { toast } from 'burnt';
-import { Platform } from 'react-native';
+import { Platform, ToastAndroid } from 'react-native';
 
 import type { ToastKind } from '../services';
 
 const PRESETS = { done: 'done', notice: 'none', error: 'error' } as const;
-const DURATIONS_SECONDS = { done: 2, notice: 4, error: 5 };
+const IOS_DURATIONS_SECONDS = { done: 2, notice: 4, error: 5 };
 
 /** An iOS toast has two single lines, and cuts a title that is longer than this. */
 const MAX_IOS_TITLE_LENGTH = 34;
@@ -19,12 +19,16 @@ function splitIntoLines(text: string): { title: string; message?: string } {
   return { title: text.slice(0, breakIndex), message: text.slice(breakIndex + 1) };
 }
 
+/** Android has two lengths. burnt multiplies by 1000 and passes the result as the constant of one. */
+function getAndroidDuration(kind: ToastKind): number {
+  return (kind === 'done' ? ToastAndroid.SHORT : ToastAndroid.LONG) / 1000;
+}
+
 export function showToast(text: string, kind: ToastKind): void {
-  toast({
-    // Android shows only the title, and wraps it.
-    ...(Platform.OS === 'ios' ? splitIntoLines(text) : { title: text }),
-    preset: PRESETS[kind],
-    duration: DURATIONS_SECONDS[kind],
-    haptic: 'none',
-  });
+  // Android shows only the title, and wraps it.
+  const options =
+    Platform.OS === 'ios'
+      ? { ...splitIntoLines(text), duration: IOS_DURATIONS_SECONDS[kind] }
+      : { title: text, duration: getAndroidDuration(kind) };
+  toast({ ...options, preset: PRESETS[kind], haptic: 'none' });
 }
