@@ -8,20 +8,16 @@ import { clampToRange } from '../../domain/limits';
 import { REPEAT_COUNT_RANGE, type ExportKind } from '../../export/exportPlan';
 import { planProjectExport } from '../../session/library/shareProject';
 import { useProject, useSession } from '../../session/react/hooks';
+import { formatClock } from '../sampler/formatting';
 import { getExportNotes } from './exportNotes';
 
 type ExportOptionsProps = { kind: ExportKind; repeatCountStore: StoreApi<number> };
-
-function formatDuration(seconds: number): string {
-  const wholeSeconds = Math.round(seconds);
-  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
-}
 
 export function ExportOptions({ kind, repeatCountStore }: ExportOptionsProps): ReactElement {
   const project = useProject((value) => value);
   const repeatCount = useStore(repeatCountStore);
   const plan = planProjectExport(useSession(), project, kind, repeatCount);
-  const length = formatDuration(plan.seconds);
+  const length = formatClock(Math.round(plan.seconds));
   const size = formatByteCount(plan.fileByteCount);
 
   function changeRepeatCount(difference: number): void {
