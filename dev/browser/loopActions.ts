@@ -9,9 +9,15 @@ export function getLoopPad(page: Page, loopNumber: number, state = '.*'): Locato
   return getButton(page, new RegExp(`^Loop ${loopNumber}, ${state}$`));
 }
 
+/** Waits for a turn of the box to end. Acting on a moving element would scroll the page to it. */
+export async function waitUntilStable(locator: Locator): Promise<void> {
+  const element = await locator.elementHandle();
+  await element?.waitForElementState('stable');
+}
+
 export async function openLoopAdjust(page: Page, loopNumber: number): Promise<void> {
   await getLoopPad(page, loopNumber).click({ delay: LONG_PRESS_MS });
-  await page.getByRole('slider', { name: 'Loop end' }).hover();
+  await waitUntilStable(page.getByRole('slider', { name: 'Loop end' }));
 }
 
 /** Drags from the center of the slider named `name` by `distance` points to the right. */

@@ -4,7 +4,7 @@ import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { TICKS_PER_QUARTER } from '../../../src/domain/musicalTime';
 import type { Project } from '../../../src/domain/project';
 import type { GestureEvent } from '../../../src/session/looper/trackMachine';
-import { dragSlider, getLoopPad, openLoopAdjust } from '../../browser/loopActions';
+import { dragSlider, getLoopPad, openLoopAdjust, waitUntilStable } from '../../browser/loopActions';
 import { getButton, turnToFace } from '../../browser/previewPage';
 import type { Scenario } from '../scenario';
 
@@ -38,6 +38,15 @@ async function playToBeat(page: Page, beat: number): Promise<void> {
   );
 }
 
+/** Software rendering of the rings delays the pause by whole bars, so they are hidden meanwhile. */
+async function playUnseenToBeat(page: Page, beat: number): Promise<void> {
+  await page.evaluate(() => preview.session.navigation.goToFace('projects'));
+  await waitUntilStable(getButton(page, 'SAVE'));
+  await playToBeat(page, beat);
+  await page.evaluate(() => preview.session.navigation.goToFace('perform'));
+  await waitUntilStable(getLoopPad(page, 1));
+}
+
 const captureLocked: Scenario = async (page, capture) => {
   await page.evaluate(() => preview.system.setState({ permissionAnswer: 'denied' }));
   await getLoopPad(page, 1).click();
@@ -55,25 +64,26 @@ const captureRecording: Scenario = async (page, capture) => {
   await playToBeat(page, -2.7);
   await capture('perform-count-in');
 
-  await playToBeat(page, 17);
+  await playUnseenToBeat(page, 16.5);
   await changeProject(page, { recordLengthBars: 1 });
   await sendToTrack(page, 1, 'padActivated');
-  await playToBeat(page, 25);
+  await playUnseenToBeat(page, 25);
+  await getLoopPad(page, 2, 'playing').waitFor();
   await sendToTrack(page, 1, 'padActivated');
   await changeProject(page, { recordLengthBars: null });
   await sendToTrack(page, 2, 'padActivated');
-  await playToBeat(page, 37.2);
+  await playUnseenToBeat(page, 37.2);
   await capture('perform-recording');
 
   await changeProject(page, { recordLengthBars: 1 });
   await sendToTrack(page, 3, 'padActivated');
-  await playToBeat(page, 37.4);
+  await playUnseenToBeat(page, 37.6);
   await capture('perform-armed');
-  await playToBeat(page, 45.5);
+  await playUnseenToBeat(page, 50);
   await capture('perform-playing');
 
   await sendToTrack(page, 0, 'dubPressed');
-  await playToBeat(page, 46);
+  await playToBeat(page, 51);
   await capture('perform-overdub');
   await page.evaluate(() => preview.session.history.undo());
   await sendToTrack(page, 2, 'clearRequested');
@@ -122,7 +132,7 @@ const captureUnavailableAudio: Scenario = async (page, capture) => {
   });
   await capture('perform-damaged-and-loading');
   await page.evaluate(() => preview.session.navigation.openLoopAdjust(0));
-  await getButton(page, 'PLAY LOOP').hover({ force: true });
+  await waitUntilStable(getButton(page, 'PLAY LOOP'));
   await capture('loop-adjust-damaged');
 };
 

@@ -20,8 +20,8 @@ const PLACEHOLDERS = {
   empty: { title: 'This loop is empty', message: 'Record it on Perform, or press redo.' },
   loading: { title: 'Loading the loop', message: 'It can be adjusted in a moment.' },
   failed: {
-    title: 'The audio of this loop is missing',
-    message: 'Its file could not be read. Double-tap the loop on Perform to clear it.',
+    title: 'The audio is missing',
+    message: 'This loop’s file could not be read. Double-tap the loop on Perform to clear it.',
   },
 };
 

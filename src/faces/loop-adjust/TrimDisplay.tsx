@@ -12,7 +12,7 @@ import { useProject } from '../../session/react/hooks';
 import { getLoopColor } from '../waveform/loopColor';
 import { useViewport } from '../waveform/useViewport';
 import { MIN_VIEWPORT_SAMPLES } from '../waveform/viewport';
-import { getGridLines } from './gridLines';
+import { getRulerLabels } from './gridLines';
 import { TrimWaveform } from './TrimWaveform';
 import { useBracketSample } from './useBracketSample';
 import { useTrimGesture } from './useTrimGesture';
@@ -25,8 +25,7 @@ const HORIZONTAL_PADDING = 13;
 const VERTICAL_PADDING = 8;
 const HEADER_HEIGHT = 20;
 const RULER_HEIGHT = 19;
-const MIN_LABEL_SPACING = 26;
-const LABEL_WIDTH = 16;
+const LABEL_WIDTH = 20;
 const DOUBLE_TAP_ZOOM = 8;
 
 function formatRegionLength(timeline: Timeline, loop: Loop, trim: Trim): string {
@@ -67,9 +66,7 @@ export function TrimDisplay({ trackIndex, loop, ...size }: TrimDisplayProps): Re
   }, [pinchGesture, stepZoom]);
 
   const color = getLoopColor(trackIndex);
-  const barLabels = getGridLines(grids.barGrid, viewport, width, MIN_LABEL_SPACING).filter(
-    ({ x }) => x <= width - LABEL_WIDTH,
-  );
+  const labels = getRulerLabels(grids, viewport, width).filter(({ x }) => x <= width - LABEL_WIDTH);
   return (
     <Display style={[styles.display, size]}>
       <View style={styles.header}>
@@ -90,9 +87,9 @@ export function TrimDisplay({ trackIndex, loop, ...size }: TrimDisplayProps): Re
         </View>
       </GestureDetector>
       <View aria-hidden style={styles.ruler}>
-        {barLabels.map(({ index, x }) => (
-          <Text key={index} variant="displayLabel" style={[styles.barLabel, { left: x }]}>
-            {index + 1}
+        {labels.map(({ text, x }) => (
+          <Text key={text} variant="displayLabel" style={[styles.label, { left: x }]}>
+            {text}
           </Text>
         ))}
       </View>
@@ -106,5 +103,5 @@ const styles = StyleSheet.create({
   header: { height: HEADER_HEIGHT, flexDirection: 'row', justifyContent: 'space-between' },
   dragArea: { marginHorizontal: -HORIZONTAL_PADDING, paddingHorizontal: HORIZONTAL_PADDING },
   ruler: { height: RULER_HEIGHT },
-  barLabel: { position: 'absolute', top: 4 },
+  label: { position: 'absolute', top: 4 },
 });

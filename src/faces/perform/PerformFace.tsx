@@ -21,7 +21,7 @@ const COLUMN_GAP = 13;
 const CONTROL_GAP = 8;
 const SELECTOR_HEIGHT = 59;
 /** Two rows of faders, the selectors, the buttons, the meter and the least space between them. */
-const FIXED_HEIGHT = 3 * MIN_TOUCH_SIZE + SELECTOR_HEIGHT + INPUT_METER_HEIGHT + 24;
+const FIXED_HEIGHT = 3 * MIN_TOUCH_SIZE + SELECTOR_HEIGHT + INPUT_METER_HEIGHT + 32;
 
 export function PerformFace(): ReactElement {
   const { width, height, isShort } = useFaceLayout();

@@ -5,10 +5,9 @@ import type { TrackState } from '../../session/looper/trackMachine';
 /** The track's state, refined by what keeps it from recording or sounding. */
 export type PadState = TrackState | 'locked' | 'loading' | 'damaged';
 
-export type PadAppearance = {
-  capColor: string;
-  ringColor: string;
-  waveformColor: string;
+type PadColors = { capColor: string; ringColor: string; waveformColor: string };
+
+export type PadAppearance = PadColors & {
   /** The ring is a complete circle of dashes instead of a progress arc. */
   isDashed?: boolean;
   /** Null shows the loop's length. */
@@ -22,6 +21,10 @@ const INACTIVE_RING_COLOR = '#7d766b';
 const RECORDING_CAP_COLOR = '#ff6450';
 const ARMED_CAP_COLOR = '#ffc24d';
 
+function getColors(capColor: string, ringColor: string, waveformColor = ringColor): PadColors {
+  return { capColor, ringColor, waveformColor };
+}
+
 export function getPadState(
   state: TrackState,
   audioStatus: AudioStatus | undefined,
@@ -33,22 +36,20 @@ export function getPadState(
 }
 
 export function getPadAppearance(state: PadState, loopColor: string): PadAppearance {
-  const paint = (capColor: string, ringColor: string, waveformColor = ringColor) => ({
-    capColor,
-    ringColor,
-    waveformColor,
-  });
-  const inactive = paint(INACTIVE_CAP_COLOR, INACTIVE_RING_COLOR);
-  const empty = paint(EMPTY_CAP_COLOR, colors.displayUnlit);
+  const inactive = getColors(INACTIVE_CAP_COLOR, INACTIVE_RING_COLOR);
+  const empty = getColors(EMPTY_CAP_COLOR, colors.displayUnlit);
   const appearances: Record<PadState, PadAppearance> = {
     empty: { ...empty, caption: 'TAP TO\nRECORD' },
     locked: { ...empty, caption: 'MIC\nLOCKED', icon: 'lock' },
-    armed: { ...paint(ARMED_CAP_COLOR, colors.armed), caption: 'ARMED', isDashed: true },
-    recording: { ...paint(RECORDING_CAP_COLOR, colors.recording), caption: 'REC' },
-    playing: { ...paint(loopColor, loopColor), caption: null },
-    overdubbing: { ...paint(RECORDING_CAP_COLOR, colors.recording, loopColor), caption: 'OVERDUB' },
+    armed: { ...getColors(ARMED_CAP_COLOR, colors.armed), caption: 'ARMED', isDashed: true },
+    recording: { ...getColors(RECORDING_CAP_COLOR, colors.recording), caption: 'REC' },
+    playing: { ...getColors(loopColor, loopColor), caption: null },
+    overdubbing: {
+      ...getColors(RECORDING_CAP_COLOR, colors.recording, loopColor),
+      caption: 'OVERDUB',
+    },
     muted: { ...inactive, caption: 'MUTED' },
-    loading: { ...paint(loopColor, loopColor), caption: 'LOADING', isDashed: true },
+    loading: { ...getColors(loopColor, loopColor), caption: 'LOADING', isDashed: true },
     damaged: { ...inactive, caption: 'AUDIO\nMISSING', icon: 'warning', isDashed: true },
   };
   return appearances[state];

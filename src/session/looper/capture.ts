@@ -8,7 +8,11 @@ import { getTrackState, type TrackActor } from './trackMachine';
 const DEFAULT_CAPTURE_BARS = 4;
 const HISTORY_SECONDS = 60;
 
-function getCaptureRefusal(context: LooperContext, trackIndex: number, seconds: number) {
+function getCaptureRefusal(
+  context: LooperContext,
+  trackIndex: number,
+  seconds: number,
+): string | null {
   if (trackIndex === -1) return 'Clear a loop to make room for CAPTURE';
   if (!context.transport.isPlaying())
     return 'Press play first. CAPTURE keeps what you just played.';

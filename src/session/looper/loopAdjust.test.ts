@@ -157,6 +157,18 @@ describe('PLAY LOOP', () => {
     expect(getPlaybackError(harness, 5.5 * BAR_FRAMES, [1.5 * BAR_FRAMES])).toBeLessThan(1e-6);
   });
 
+  test('ends when a call interrupts it while the transport is stopped', async () => {
+    const harness = await startAdjusting();
+    harness.session.transport.togglePlayback();
+    await harness.processFrames(1000);
+    harness.loopAdjust.toggleSolo();
+
+    harness.device.setState({ isInterrupted: true });
+    await harness.settle();
+
+    expect(harness.loopAdjust.getState().isSoloed).toBe(false);
+  });
+
   test('ends on Stop', async () => {
     const harness = await startAdjusting();
     harness.loopAdjust.toggleSolo();

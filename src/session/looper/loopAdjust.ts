@@ -20,7 +20,7 @@ import {
 } from '../../domain/trim';
 import { copyLoopToPad } from './copyLoopToPad';
 import { getLoadedLoop, type LooperContext } from './looperContext';
-import { TEMPO_LOCKED_MESSAGE } from './tempo';
+import { TEMPO_CHANGING_MESSAGE, TEMPO_LOCKED_MESSAGE } from './tempo';
 
 export type LoopAdjustState = {
   snap: SnapMode;
@@ -63,7 +63,8 @@ function fitTempoToLoop(context: LooperContext, trackIndex: number): void {
   const { projectStore, engineSync, takes, tempo, services } = context;
   const loop = getLoadedLoop(context, trackIndex);
   const fit = loop && findTempoFit(projectStore.getProject(), loop);
-  if (!fit || tempo.isChanging()) return;
+  if (!fit) return;
+  if (tempo.isChanging()) return services.showToast(TEMPO_CHANGING_MESSAGE, 'notice');
   if (takes.getState().activeTakeIds.length > 0) {
     return services.showToast(TEMPO_LOCKED_MESSAGE, 'notice');
   }
@@ -74,7 +75,7 @@ function fitTempoToLoop(context: LooperContext, trackIndex: number): void {
 }
 
 export function createLoopAdjust(context: LooperContext): LoopAdjust {
-  const { engine, projectStore, navigation } = context;
+  const { engine, projectStore, navigation, device } = context;
   const store = createStore<LoopAdjustState>(() => ({
     snap: 'beat',
     draft: null,
@@ -134,6 +135,7 @@ export function createLoopAdjust(context: LooperContext): LoopAdjust {
     }
   });
   engine.addListener('transportStopped', () => setSoloed(false));
+  device.subscribe(({ status }) => status !== 'running' && setSoloed(false));
 
   return {
     ...store,

@@ -2,6 +2,7 @@ import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { getLoadedByteCount } from '../../domain/audioFile';
 import { getAvailableByteCount } from '../../domain/memory';
 import type { LooperContext } from './looperContext';
+import { TEMPO_CHANGING_MESSAGE } from './tempo';
 
 export const MEMORY_FULL_MESSAGE = 'This project holds its 768 MB of audio. Clear a loop or a pad.';
 
@@ -30,7 +31,7 @@ export function getFreeTakeByteCount(context: LooperContext): number {
 export function checkTakeCanStart(context: LooperContext, byteCount: number): boolean {
   const { tempo, services } = context;
   if (tempo.isChanging()) {
-    services.showToast('Wait for the tempo change to finish', 'notice');
+    services.showToast(TEMPO_CHANGING_MESSAGE, 'notice');
     return false;
   }
   if (byteCount > 0 && byteCount > getFreeTakeByteCount(context)) {

@@ -1,6 +1,7 @@
 import type { TakeCancelReason } from '../../../modules/audio-engine/src';
 import { MAX_LOOP_BARS } from '../../domain/limits';
 import type { TakeEndReason } from '../../domain/take';
+import { canFeedBack } from '../device/routeRules';
 import type { LooperContext } from './looperContext';
 import { needsInput } from './recordingChecks';
 
@@ -37,8 +38,8 @@ export function showCancelNotice(
 export function showHeadphoneNoticeOnce(context: LooperContext): void {
   const { device, settings, services } = context;
   const { route } = device.getState();
-  const hearsSpeaker = route?.inputKind === 'builtIn' && route.outputKind === 'speaker';
-  if (!hearsSpeaker || !needsInput(context) || settings.getState().headphoneNoticeShown) return;
+  const recordsSpeaker = route !== null && canFeedBack(route) && needsInput(context);
+  if (!recordsSpeaker || settings.getState().headphoneNoticeShown) return;
   settings.setState({ headphoneNoticeShown: true });
   services.showToast('Headphones keep the click and other loops out of the recording', 'notice');
 }

@@ -7,6 +7,7 @@ import type { Takes } from '../takes';
 import { changeTempoWithLoops } from './tempoChange';
 
 export const TEMPO_LOCKED_MESSAGE = 'Tempo and signature are locked during a take';
+export const TEMPO_CHANGING_MESSAGE = 'Wait for the tempo change to finish';
 
 const GESTURE_ID = 'bpm';
 

@@ -7,7 +7,11 @@ import { setBpm, stretchLoops } from '../../domain/tempo';
 import type { SessionCore } from '../sessionCore';
 
 /** A loop whose audio is already missing does not prevent the stretch of the others. */
-function hasStretchFailed({ audioCache }: SessionCore, original: Project, stretched: Project) {
+function hasStretchFailed(
+  { audioCache }: SessionCore,
+  original: Project,
+  stretched: Project,
+): boolean {
   const hasFailed = (project: Project, trackIndex: number): boolean => {
     const { loop } = project.tracks[trackIndex];
     return loop !== null && audioCache.getState()[getLoopAudioId(loop)] === 'failed';
@@ -23,7 +27,7 @@ async function stretchWithProgress(
   bpm: number,
   applyEdit: (edit: ProjectEdit) => void,
 ): Promise<void> {
-  const { projectStore, prompts, engineSync, services } = core;
+  const { projectStore, prompts, engineSync, services, navigation } = core;
   const original = projectStore.getProject();
   const stretched = stretchLoops(original, bpm);
   if (getLoadedProjectByteCount(stretched) > MAX_LOADED_AUDIO_BYTES) {
@@ -34,6 +38,8 @@ async function stretchWithProgress(
   }
 
   const prompt = {
+    // The box may turn away from it, so that loops can be muted and pads played meanwhile.
+    faceId: navigation.getState().faceId,
     caption: 'TEMPO',
     title: `Stretching to ${bpm.toFixed(1)} BPM`,
     message: 'The loops keep playing, and change together when they are ready.',
