@@ -48,6 +48,7 @@ function Opening({ frame }: { frame: LayoutRectangle }): ReactElement {
 
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
-  scrim: { borderWidth: SCRIM_WIDTH, borderColor: '#0d0b08a8' },
+  // Unless a view clips, iOS draws its border into a bitmap, here of several hundred megabytes.
+  scrim: { overflow: 'hidden', borderWidth: SCRIM_WIDTH, borderColor: '#0d0b08a8' },
   ring: { borderWidth: 2.5, borderColor: colors.armed, boxShadow: `0 0 16px 2px ${colors.armed}` },
 });
