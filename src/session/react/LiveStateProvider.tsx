@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
 import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { SNAPSHOT_LENGTH, SnapshotIndex } from '../../../modules/audio-engine/src';
 import { convertSecondsToTicks } from '../../domain/musicalTime';
@@ -32,7 +33,8 @@ function hasChanged(values: Float64Array, previous: number[]): boolean {
 
 /** Polls the engine once per display frame. Nothing that it reads passes through React state. */
 export function LiveStateProvider({ children }: { children: ReactNode }): ReactNode {
-  const { engine } = useSession();
+  const { engine, device } = useSession();
+  const isForeground = useStore(device, (state) => state.isForeground);
   const initialValues = useMemo(() => Array.from(engine.readSnapshot()), [engine]);
   const snapshot = useSharedValue(initialValues);
   const audibleOffsetSeconds = useSharedValue(0);
@@ -40,7 +42,9 @@ export function LiveStateProvider({ children }: { children: ReactNode }): ReactN
   const arrival = useSharedValue({ frame: -1, timeMs: 0 });
 
   useEffect(() => {
-    let publishedValues = initialValues;
+    // In the background, iOS runs animation frames as timers without a delay, which would spin.
+    if (!isForeground) return;
+    let publishedValues: number[] = [];
     let requestId = requestAnimationFrame(function pollEngine() {
       requestId = requestAnimationFrame(pollEngine);
       engine.pollEvents();
@@ -50,7 +54,7 @@ export function LiveStateProvider({ children }: { children: ReactNode }): ReactN
       snapshot.set(publishedValues);
     });
     return () => cancelAnimationFrame(requestId);
-  }, [engine, initialValues, snapshot]);
+  }, [engine, isForeground, snapshot]);
 
   useFrameCallback(({ timestamp }) => {
     const values = snapshot.get();
