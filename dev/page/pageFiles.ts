@@ -1,9 +1,40 @@
 import { Buffer } from 'buffer';
 
-import type { FileSystem, PickedFile } from '../../src/services';
+import type { FileReader, FileSystem, FileWriter, PickedFile } from '../../src/services';
 import type { CallRemote } from './serverConnection';
 
-const TRANSFER_CHUNK_BYTES = 1 << 18;
+/** The app reads and writes in small chunks, and each call to the server costs a round trip. */
+const TRANSFER_CHUNK_BYTES = 1 << 20;
+
+function createRemoteReader(callRemote: CallRemote, path: string): FileReader {
+  let cached = { offset: 0, bytes: new Uint8Array(0) };
+  return {
+    async readBytes(offset, byteCount) {
+      if (offset < cached.offset || offset + byteCount > cached.offset + cached.bytes.length) {
+        const transferByteCount = Math.max(byteCount, TRANSFER_CHUNK_BYTES);
+        const base64 = await callRemote('readBytes', path, offset, transferByteCount);
+        cached = { offset, bytes: new Uint8Array(Buffer.from(base64, 'base64')) };
+      }
+      return cached.bytes.slice(offset - cached.offset, offset - cached.offset + byteCount);
+    },
+    // The server opens the file for each call, so there is nothing to close.
+    close: () => Promise.resolve(),
+  };
+}
+
+function createRemoteWriter(callRemote: CallRemote, path: string): FileWriter {
+  const chunks: Buffer[] = [];
+  const flushChunks = (): Promise<void> =>
+    callRemote('appendBytes', path, Buffer.concat(chunks.splice(0)).toString('base64'));
+  return {
+    async appendBytes(bytes) {
+      chunks.push(Buffer.from(bytes));
+      const byteCount = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+      if (byteCount >= TRANSFER_CHUNK_BYTES) await flushChunks();
+    },
+    close: flushChunks,
+  };
+}
 
 export function createRemoteFileSystem(callRemote: CallRemote): FileSystem {
   return {
@@ -13,21 +44,10 @@ export function createRemoteFileSystem(callRemote: CallRemote): FileSystem {
     copyFile: (sourcePath, destinationPath) => callRemote('copyFile', sourcePath, destinationPath),
     deletePath: (path) => callRemote('deletePath', path),
     getFreeByteCount: () => callRemote('getFreeByteCount'),
-    // The server opens the file for each call, so there is nothing to close.
-    openReader: async (path) => ({
-      readBytes: async (offset, byteCount) =>
-        new Uint8Array(
-          Buffer.from(await callRemote('readBytes', path, offset, byteCount), 'base64'),
-        ),
-      close: () => Promise.resolve(),
-    }),
+    openReader: async (path) => createRemoteReader(callRemote, path),
     async openWriter(path) {
       await callRemote('createFile', path);
-      return {
-        appendBytes: (bytes) =>
-          callRemote('appendBytes', path, Buffer.from(bytes).toString('base64')),
-        close: () => Promise.resolve(),
-      };
+      return createRemoteWriter(callRemote, path);
     },
   };
 }
