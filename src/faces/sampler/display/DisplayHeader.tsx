@@ -10,7 +10,7 @@ import type { Chopper } from '../../../session/sampler/chopper';
 import { getEraseChoices } from '../../../session/sampler/padEditor';
 import { formatCount } from '../formatting';
 import { useSamplerValue, useStructuralSamplerValue } from '../useSampler';
-import { WAVEFORM_INSET } from './WaveformEditor';
+import { WAVEFORM_INSET } from './WaveformLayers';
 
 /** Only `name` is shortened when the line is too long. */
 type Title = { prefix: string; name?: string; suffix?: string; color: string };

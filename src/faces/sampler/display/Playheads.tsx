@@ -72,8 +72,8 @@ export const PadPlayheads = memo(function PadPlayheads(
   props: TimeAxis & { sampleRate: number },
 ): ReactElement[] {
   const padIndexes = useStructuralSamplerValue(getSlicePadIndexes);
-  return padIndexes.map((padIndex) => (
-    <PadPlayhead key={padIndex} {...props} padIndex={padIndex} />
+  return padIndexes.map((padIndex, sliceIndex) => (
+    <PadPlayhead key={sliceIndex} {...props} padIndex={padIndex} />
   ));
 });
 

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { colors, Display, Text, useFaceLayout } from '../../../controls';
+import { findPadSource } from '../../../domain/project';
 import { useAudioStatus, useSession } from '../../../session/react/hooks';
-import { useSelectedSource, useStructuralSamplerValue } from '../useSampler';
+import { useStructuralSamplerValue } from '../useSampler';
 import { DisplayHeader } from './DisplayHeader';
 import { getDisplayModel } from './displayModel';
-import { WAVEFORM_INSET, WaveformEditor } from './WaveformEditor';
+import { WaveformEditor } from './WaveformEditor';
+import { WAVEFORM_INSET } from './WaveformLayers';
 
 type Size = { width: number; height: number };
 
@@ -23,17 +25,19 @@ export function SampleDisplay({ width, height }: Size): ReactElement {
 
 function DisplayBody(size: Size): ReactElement {
   const { chopper, analysis } = useSession().sampler;
-  const audioFile = useSelectedSource((source) => source.audioFile);
-  const sourceId = useSelectedSource((source) => source.id) ?? '';
-  const status = useAudioStatus(audioFile?.id ?? null);
-  const peaks = useStore(analysis, (state) => state[sourceId]?.peaks);
-  const model = useStructuralSamplerValue((project, padIndex) => {
+  const selected = useStructuralSamplerValue((project, padIndex) => {
+    const source = findPadSource(project, padIndex);
     const preview = chopper.getPreview();
-    const isPreviewing = chopper.getState().draft !== null;
-    return preview && getDisplayModel(project, padIndex, preview, isPreviewing);
+    if (!source || !preview) return null;
+    const model = getDisplayModel(project, padIndex, preview, chopper.getState().draft !== null);
+    return { sourceId: source.id, audioFile: source.audioFile, model };
   });
+  // Deferred, so that a roll across the pads is not held up by drawing each one.
+  const shown = useDeferredValue(selected);
+  const status = useAudioStatus(shown?.audioFile.id ?? null);
+  const peaks = useStore(analysis, (state) => state[shown?.sourceId ?? '']?.peaks);
 
-  if (!audioFile || !model) {
+  if (!shown) {
     return <Message title="Tap a pad to sample" detail="Record a sound or import a file" />;
   }
   if (status === 'failed') {
@@ -42,15 +46,7 @@ function DisplayBody(size: Size): ReactElement {
     );
   }
   if (status === 'loading' || !peaks) return <Message title="Loading the sound…" />;
-  return (
-    <WaveformEditor
-      key={audioFile.id}
-      {...size}
-      audioFile={audioFile}
-      peaks={peaks}
-      model={model}
-    />
-  );
+  return <WaveformEditor {...size} audioFile={shown.audioFile} peaks={peaks} model={shown.model} />;
 }
 
 function Message(props: { title: string; detail?: string; isError?: boolean }): ReactElement {

@@ -1,7 +1,5 @@
-import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
-import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { colors, useIsFaceVisible } from '../../../controls';
 import type { AudioFile } from '../../../domain/audioFile';
@@ -10,12 +8,13 @@ import { usePeaks } from '../../waveform/usePeaks';
 import { useViewport, type ViewportControl } from '../../waveform/useViewport';
 import { convertSampleToX, type Viewport } from '../../waveform/viewport';
 import type { DisplayModel } from './displayModel';
-import { BAR_PITCH, drawWaveform } from './drawWaveform';
+import { BAR_PITCH } from './drawWaveform';
 import { getHandles } from './handles';
 import { HandleSliders } from './HandleSliders';
 import { AuditionPlayhead, PadPlayheads } from './Playheads';
 import { useWaveformGesture } from './useWaveformGesture';
 import { getBarLevels } from './waveformBars';
+import { GestureLayer, WAVEFORM_INSET, WaveformCanvas } from './WaveformLayers';
 
 type WaveformEditorProps = {
   audioFile: AudioFile;
@@ -26,7 +25,6 @@ type WaveformEditorProps = {
   height: number;
 };
 
-export const WAVEFORM_INSET = 12;
 const BOTTOM_MARGIN = 7;
 
 function useBarLevels(
@@ -38,7 +36,8 @@ function useBarLevels(
   const startSeconds = viewport.startSample / sampleRate;
   const endSeconds = startSeconds + viewport.sampleCount / sampleRate;
   const isZoomed = viewport.sampleCount < frameCount;
-  const detail = usePeaks(isZoomed ? { audioId, startSeconds, endSeconds } : null, barCount);
+  const lastPeaks = usePeaks(isZoomed ? { audioId, startSeconds, endSeconds } : null, barCount);
+  const detail = isZoomed && lastPeaks?.audioId === audioId ? lastPeaks : null;
   return useMemo(() => {
     const detailSpan = detail && {
       startSample: detail.startSeconds * sampleRate,
@@ -46,8 +45,8 @@ function useBarLevels(
       peaks: detail.peaks,
     };
     const overview = { startSample: 0, endSample: frameCount, peaks };
-    return getBarLevels(viewport, barCount, overview, isZoomed ? detailSpan : null);
-  }, [viewport, barCount, peaks, detail, isZoomed, sampleRate, frameCount]);
+    return getBarLevels(viewport, barCount, overview, detailSpan);
+  }, [viewport, barCount, peaks, detail, sampleRate, frameCount]);
 }
 
 /** Scrolls to the start of a newly selected slice that is out of view. */
@@ -60,8 +59,9 @@ function useSelectionInView(model: DisplayModel, control: ViewportControl, width
   useEffect(() => scrollToSelection(), [model.padIndex]);
 }
 
-/** Give it a key per audio file, because it keeps the zoom. */
-export function WaveformEditor(props: WaveformEditorProps): ReactElement {
+export const WaveformEditor = memo(function WaveformEditor(
+  props: WaveformEditorProps,
+): ReactElement {
   const { audioFile, peaks, model } = props;
   const { sampleRate, frameCount } = audioFile;
   const { sampler } = useSession();
@@ -82,37 +82,31 @@ export function WaveformEditor(props: WaveformEditorProps): ReactElement {
     width,
   };
 
-  const picture = useMemo(
-    () =>
-      createPicture((canvas) => {
-        canvas.translate(WAVEFORM_INSET, 0);
-        drawWaveform(canvas, { model, viewport, levels, width, height });
-      }),
-    [model, viewport, levels, width, height],
-  );
-
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={{ width: props.width, height: props.height }}>
-        <Canvas style={{ width: props.width, height }}>
-          <Picture picture={picture} />
-        </Canvas>
-        <View style={[styles.overlay, { width, height }]}>
-          {isVisible && <PadPlayheads {...timeAxis} sampleRate={sampleRate} />}
-          {isVisible && model.kind === 'preview' && <AuditionPlayhead {...timeAxis} />}
-          <HandleSliders
-            handles={handles}
-            audioFile={audioFile}
-            regionSampleCount={model.brackets.endSample - model.brackets.startSample}
-            viewport={viewport}
-            width={width}
-          />
-          {isZoomed && <ScrollIndicator viewport={viewport} frameCount={frameCount} />}
-        </View>
+    <View style={{ width: props.width, height: props.height }}>
+      <WaveformCanvas
+        model={model}
+        viewport={viewport}
+        levels={levels}
+        width={width}
+        height={height}
+      />
+      <View style={[styles.overlay, { width, height }]}>
+        {isVisible && <PadPlayheads {...timeAxis} sampleRate={sampleRate} />}
+        {isVisible && model.kind === 'preview' && <AuditionPlayhead {...timeAxis} />}
+        <HandleSliders
+          handles={handles}
+          audioFile={audioFile}
+          regionSampleCount={model.brackets.endSample - model.brackets.startSample}
+          viewport={viewport}
+          width={width}
+        />
+        {isZoomed && <ScrollIndicator viewport={viewport} frameCount={frameCount} />}
       </View>
-    </GestureDetector>
+      <GestureLayer gesture={gesture} />
+    </View>
   );
-}
+});
 
 function ScrollIndicator(props: { viewport: Viewport; frameCount: number }): ReactElement {
   const { startSample, sampleCount } = props.viewport;
