@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getBankIndex } from '../../domain/pad';
+import { findPadSource, type Project } from '../../domain/project';
 import type { SessionCore } from '../sessionCore';
 
 /** The selected pad may be in the other bank, which is how a sound is chopped into this one. */
@@ -11,6 +12,31 @@ export type Selection = StoreApi<SelectionState> & {
   selectBank(bankIndex: number): void;
 };
 
+/**
+ * The first loaded pad of a project that opens, the pad of a new source, or another slice of the
+ * source that the selected pad has lost. Null leaves the selection alone.
+ */
+function findPadToSelect(
+  project: Project,
+  previous: Project,
+  selectedIndex: number,
+): number | null {
+  const { id, pads, sources } = project;
+  if (id !== previous.id)
+    return Math.max(
+      0,
+      pads.findIndex((pad) => pad.sourceId !== null),
+    );
+  if (pads === previous.pads) return null;
+
+  const newSource = sources.find((source) => !previous.sources.some((old) => old.id === source.id));
+  const lostSource =
+    pads[selectedIndex].sourceId === null && findPadSource(previous, selectedIndex);
+  const source = newSource ?? lostSource;
+  const padIndex = source ? pads.findIndex((pad) => pad.sourceId === source.id) : -1;
+  return padIndex >= 0 ? padIndex : null;
+}
+
 export function createSelection({ projectStore }: SessionCore): Selection {
   const store = createStore<SelectionState>(() => ({ padIndex: 0, bankIndex: 0 }));
 
@@ -18,22 +44,9 @@ export function createSelection({ projectStore }: SessionCore): Selection {
     store.setState({ padIndex, bankIndex: getBankIndex(padIndex) });
   }
 
-  // The selection follows a pad that gains a sound, and otherwise the slices of a chop that is undone.
-  projectStore.subscribe(({ project }, { project: previous }) => {
-    if (project.pads === previous.pads && project.id === previous.id) return;
-    const { pads } = project;
-    if (project.id !== previous.id) {
-      const firstLoadedIndex = pads.findIndex((pad) => pad.sourceId !== null);
-      return selectPad(Math.max(0, firstLoadedIndex));
-    }
-    const newSource = project.sources.find(({ id }) =>
-      previous.sources.every((source) => source.id !== id),
-    );
-    const { padIndex } = store.getState();
-    const lostSourceId = pads[padIndex].sourceId === null ? previous.pads[padIndex].sourceId : null;
-    const followedSourceId = newSource?.id ?? lostSourceId;
-    const followedIndex = pads.findIndex((pad) => pad.sourceId === followedSourceId);
-    if (followedSourceId !== null && followedIndex >= 0) selectPad(followedIndex);
+  projectStore.subscribe(({ project }, previous) => {
+    const padIndex = findPadToSelect(project, previous.project, store.getState().padIndex);
+    if (padIndex !== null) selectPad(padIndex);
   });
 
   return { ...store, selectPad, selectBank: (bankIndex) => store.setState({ bankIndex }) };
