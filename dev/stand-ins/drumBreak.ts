@@ -1,5 +1,3 @@
-import { WaveFile } from 'wavefile';
-
 const { cos, exp, floor, sin, PI } = Math;
 
 const SAMPLE_RATE = 48_000;
@@ -12,10 +10,10 @@ const SNARE: Drum = { frequencyHz: 190, toneLevel: 0.3, noiseLevel: 0.4, decaySe
 const HAT: Drum = { frequencyHz: 0, toneLevel: 0, noiseLevel: 0.3, decaySeconds: 0.05 };
 const PHRASE = [KICK, HAT, SNARE, KICK, HAT, SNARE];
 
-/** A WAV file of `hitCount` drum hits, one every half second from its first frame. */
-export function createDrumBreakWav(hitCount: number): Uint8Array {
+/** `hitCount` drum hits at 48 kHz, one every half second from its first frame. */
+export function createDrumBreak(hitCount: number): Float32Array {
   let noiseState = 1;
-  const samples = Float32Array.from({ length: hitCount * FRAMES_PER_HIT }, (_, frame) => {
+  return new Float32Array(hitCount * FRAMES_PER_HIT).map((_, frame) => {
     const hitIndex = floor(frame / FRAMES_PER_HIT);
     const drum = PHRASE[hitIndex % PHRASE.length];
     const seconds = (frame % FRAMES_PER_HIT) / SAMPLE_RATE;
@@ -25,7 +23,4 @@ export function createDrumBreakWav(hitCount: number): Uint8Array {
     const swell = 0.7 + 0.3 * cos(hitIndex / 9);
     return swell * (tone + noise) * exp(-seconds / drum.decaySeconds);
   });
-  const file = new WaveFile();
-  file.fromScratch(1, SAMPLE_RATE, '32f', samples);
-  return file.toBuffer();
 }

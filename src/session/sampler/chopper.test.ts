@@ -1,4 +1,4 @@
-import { createDrumBreakWav } from '../../../dev/stand-ins/drumBreak';
+import { createDrumBreak } from '../../../dev/stand-ins/drumBreak';
 import { startSamplerHarness } from '../../../test/support/samplerHarness';
 import { getBankRegions } from '../../../test/support/samplerProjects';
 import { getPeak } from '../../../test/support/signals';
@@ -8,7 +8,7 @@ const FRAMES_PER_HIT = 24_000;
 
 async function startWithBreak(hitCount, chopMode, options) {
   const harness = await startSamplerHarness(options);
-  await harness.importFile(0, 'break.wav', createDrumBreakWav(hitCount));
+  await harness.importSamples(0, createDrumBreak(hitCount));
   harness.sampler.chopper.setMode(chopMode);
   await harness.settle();
   return { harness, chopper: harness.sampler.chopper };
