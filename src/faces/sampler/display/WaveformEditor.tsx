@@ -1,4 +1,11 @@
-import { memo, useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
+import {
+  memo,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, useIsFaceVisible } from '../../../controls';
@@ -68,7 +75,9 @@ export const WaveformEditor = memo(function WaveformEditor(
   const isVisible = useIsFaceVisible();
   const [width, height] = [props.width - 2 * WAVEFORM_INSET, props.height - BOTTOM_MARGIN];
   const viewportControl = useViewport(frameCount, width);
-  const { viewport } = viewportControl;
+  const { viewport, resetZoom } = viewportControl;
+  // A key per audio file would also reset the zoom, but would create a new canvas on every hit.
+  useLayoutEffect(resetZoom, [audioFile.id, resetZoom]);
   const isZoomed = viewport.sampleCount < frameCount;
   const levels = useBarLevels(audioFile, peaks, viewport, Math.floor(width / BAR_PITCH));
   useSelectionInView(model, viewportControl, width);
