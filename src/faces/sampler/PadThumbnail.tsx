@@ -21,10 +21,10 @@ export function PadThumbnail({ padIndex, width, height }: PadThumbnailProps): Re
 
   const peaks = useMemo(() => {
     if (!sourcePeaks) return [];
-    const regionPeaks = sourcePeaks.slice(
-      Math.floor(startFraction * sourcePeaks.length),
-      Math.ceil(endFraction * sourcePeaks.length),
-    );
+    // Rounding the end down leaves out the peak that holds the next slice's attack.
+    const startIndex = Math.floor(startFraction * sourcePeaks.length);
+    const endIndex = Math.floor(endFraction * sourcePeaks.length);
+    const regionPeaks = sourcePeaks.slice(startIndex, Math.max(startIndex + 1, endIndex));
     const gain = getDisplayGain(regionPeaks);
     return regionPeaks.map((peak) => peak * gain);
   }, [sourcePeaks, startFraction, endFraction]);

@@ -51,7 +51,8 @@ function drawBars(
   const pitch = width / levels.length;
   const maxHeight = height - FLAG_SIZE;
   levels.forEach((level, index) => {
-    const slice = findSlice(model, convertXToSample(viewport, (index + 0.5) * pitch, width));
+    // By its last sample, a bar that holds an attack takes the color of that attack's slice.
+    const slice = findSlice(model, convertXToSample(viewport, (index + 1) * pitch, width) - 1);
     const barHeight = Math.max(1, level * maxHeight);
     const top = (height - barHeight) / 2 + FLAG_SIZE / 4;
     fillRect(canvas, getSliceColor(slice), index * pitch, top, pitch * 0.68, barHeight);
