@@ -4,7 +4,8 @@ import {
   startLooperSession,
 } from '../../../test/support/looperSession';
 import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES } from '../../../test/support/loopProjects';
-import { getPeak } from '../../../test/support/signals';
+import { playProject, relaunch, saveWithName } from '../../../test/support/projects';
+import { getMaxDifference, getPeak } from '../../../test/support/signals';
 import { getTrim } from '../../domain/trim';
 
 /** The take is bars 1 and 2, so its sample n is input frame `TAKE_FRAME + n`. */
@@ -123,6 +124,20 @@ test('drops a drag whose loop is undone', async () => {
   harness.loopAdjust.commitTrim();
 
   expect(getTrim(harness.getLoop(0))).toEqual({ start: 0, end: 2 * BAR_FRAMES });
+});
+
+test('plays an unsnapped trim the same after a relaunch', async () => {
+  const harness = await startAdjusting();
+  harness.loopAdjust.placeBracket('start', 12_345);
+  harness.loopAdjust.commitTrim();
+  harness.session.transport.togglePlayback();
+  const expected = await playProject(harness);
+  await saveWithName(harness, 'Trimmed');
+
+  const actual = await playProject(await relaunch(harness));
+
+  expect(getPeak(expected)).toBeGreaterThan(0.1);
+  expect(getMaxDifference(actual, expected)).toBe(0);
 });
 
 test('opens a free loop with snap off', async () => {

@@ -129,6 +129,22 @@ test.each([
   expect(getBaseCycleTicks(harness.getProject())).toBe(3 * BAR_TICKS);
 });
 
+test('leaves a running take with its own project when another opens', async () => {
+  const harness = await startLooperSession();
+  const { library } = harness.session;
+  const { id } = harness.getProject();
+  harness.tapPad(0);
+  await harness.processFrames(1.5 * BAR_FRAMES);
+
+  const opening = library.openNewProject();
+  await harness.finishTake();
+  await harness.finishTask(opening);
+  const statesInNewProject = harness.getTrackStates();
+  await harness.finishTask(library.openProject(id));
+
+  expect([statesInNewProject[0], harness.getTrackStates()[0]]).toEqual(['empty', 'playing']);
+});
+
 describe('microphone permission', () => {
   test('arms once it is granted', async () => {
     const harness = await startLooperSession({ system: { permission: 'undetermined' } });
