@@ -12,6 +12,7 @@ import type { AudioFormat } from '../../src/domain/audioFile';
 import { createNodeAudioDecoder } from '../stand-ins/nodeAudioDecoder';
 import { createDataDirectories, resolveAppPath } from '../stand-ins/nodeFileSystem';
 import { createNativeEngine, type NativeEngine } from './nativeEngine';
+import { SAMPLE_RATE, writeWavFile } from './wavFiles';
 
 /** Longer than any audio that the engine can load. */
 const MAX_SECONDS = 86_400;
@@ -20,7 +21,7 @@ const MAX_SECONDS = 86_400;
 export type FileEngine = {
   engine: AudioEngine;
   nativeEngine: NativeEngine;
-  /** Blocks until a job that has been started ends. */
+  /** Blocks until a job that has been started ends. Throws if an earlier command was refused. */
   finishJob<Result>(job: Promise<Result>): Promise<Result>;
   /** Returns the engine's path of a WAV or AIFF version of a file in any format. */
   openInput(filePath: string): Promise<string>;
@@ -28,6 +29,10 @@ export type FileEngine = {
   /** Calls `write` with a path of the engine, and copies that file to `filePath` if it succeeds. */
   writeOutput(filePath: string, write: (appPath: string) => Promise<unknown>): Promise<void>;
   saveFile(audioId: string, filePath: string): Promise<void>;
+  /** An unused path in the temporary directory, for this machine and not for the engine. */
+  createFilePath(extension: string): string;
+  /** Writes one array of samples per channel to a temporary float WAV file and returns its path. */
+  writeSamples(channels: Float32Array[], sampleRate?: number): string;
 };
 
 function createFileEngine(temporaryDirectory: string): FileEngine {
@@ -40,7 +45,9 @@ function createFileEngine(temporaryDirectory: string): FileEngine {
 
   function finishJob<Result>(job: Promise<Result>): Promise<Result> {
     nativeEngine.waitUntilIdle();
-    engine.pollEvents();
+    for (const event of engine.pollEvents()) {
+      if (event.type === 'error') throw new EngineError(event.code, event.message);
+    }
     return job;
   }
 
@@ -59,7 +66,9 @@ function createFileEngine(temporaryDirectory: string): FileEngine {
   }
 
   async function importFile(audioId: string, filePath: string): Promise<AudioFormat> {
-    return finishJob(engine.loadAudio({ audioId, path: await openInput(filePath) }));
+    const inputPath = await openInput(filePath);
+    const whole = { startSeconds: 0, maxSeconds: MAX_SECONDS };
+    return finishJob(engine.importAudio({ audioId, inputPath, outputPath: null, ...whole }));
   }
 
   const writeOutput: FileEngine['writeOutput'] = async (filePath, write) => {
@@ -74,7 +83,26 @@ function createFileEngine(temporaryDirectory: string): FileEngine {
       engine.saveAudio({ audioId, outputPath, startSeconds: 0, endSeconds: MAX_SECONDS }),
     );
 
-  return { engine, nativeEngine, finishJob, openInput, importFile, writeOutput, saveFile };
+  const createFilePath: FileEngine['createFilePath'] = (extension) =>
+    resolveAppPath(directories, `${createAppPath()}.${extension}`);
+
+  function writeSamples(channels: Float32Array[], sampleRate = SAMPLE_RATE): string {
+    const filePath = createFilePath('wav');
+    writeWavFile(filePath, channels, sampleRate);
+    return filePath;
+  }
+
+  return {
+    engine,
+    nativeEngine,
+    finishJob,
+    openInput,
+    importFile,
+    writeOutput,
+    saveFile,
+    createFilePath,
+    writeSamples,
+  };
 }
 
 /** Calls `run` with a new engine, then destroys the engine and its temporary files. */

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { measureImportQuality } from '../../bench/importQuality';
+import { measureImportQuality } from '../../bench/quality/importQuality';
 import { createWav, encodeIntegers } from '../support/audioFileBytes';
 import { createFileHarness } from '../support/fileHarness';
 import { createNoise, createSine, getMaxDifference } from '../support/signals';

@@ -6,7 +6,7 @@ import {
   FROM_BPM,
   measureAttacks,
   measureChord,
-} from '../../bench/stretchQuality';
+} from '../../bench/quality/stretchQuality';
 import { createFileHarness } from '../support/fileHarness';
 import {
   createNoise,

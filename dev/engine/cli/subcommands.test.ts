@@ -39,6 +39,12 @@ test('detect-onsets lists seconds', async () => {
   expect(await runSubcommand('detect-onsets', [createPaths().inputPath])).toEqual(['0.000000']);
 });
 
+test('render-mix prints its CPU time as JSON', async () => {
+  const [line] = await runSubcommand('render-mix', ['1']);
+
+  expect(JSON.parse(line)).toEqual({ cpuSeconds: expect.any(Number) });
+});
+
 test('names a number that is out of range', async () => {
   const { inputPath, outputPath } = createPaths();
 

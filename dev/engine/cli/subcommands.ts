@@ -1,8 +1,7 @@
-import { DEFAULT_ONSET_SENSITIVITY } from '../../../modules/audio-engine/src';
-import { getDurationSeconds } from '../../../src/domain/audioFile';
 import { BPM_RANGE, PITCH_RANGE_SEMITONES, type Range } from '../../../src/domain/limits';
-import { DEFAULT_PAD_SETTINGS } from '../../../src/domain/project';
 import type { FileEngine } from '../fileEngine';
+import { convertFile, detectFileOnsets, renderPadFile, stretchFile } from '../fileOperations';
+import { measureRendering, startReferenceMix } from '../referenceMix';
 
 export type Subcommand = {
   parameterNames: string[];
@@ -10,9 +9,7 @@ export type Subcommand = {
   run(fileEngine: FileEngine, values: string[]): Promise<string[] | void>;
 };
 
-const audioId = 'input';
-
-export function parseNumber(name: string, text: string, { min, max }: Range): number {
+function parseNumber(name: string, text: string, { min, max }: Range): number {
   const value = text.trim() === '' ? NaN : Number(text);
   if (value >= min && value <= max) return value;
   throw new Error(`${name} (${text}) must be a number from ${min} to ${max}`);
@@ -20,53 +17,40 @@ export function parseNumber(name: string, text: string, { min, max }: Range): nu
 
 const importAudio: Subcommand = {
   parameterNames: ['IN', 'OUT.wav'],
-  async run({ importFile, saveFile }, [inputPath, outputPath]) {
-    await importFile(audioId, inputPath);
-    await saveFile(audioId, outputPath);
-  },
+  run: (fileEngine, [inputPath, outputPath]) => convertFile(fileEngine, inputPath, outputPath),
 };
 
 const detectOnsets: Subcommand = {
   parameterNames: ['IN'],
-  async run({ engine, finishJob, importFile }, [inputPath]) {
-    await importFile(audioId, inputPath);
-    const { onsets } = await finishJob(engine.detectOnsets({ audioId }));
-    return onsets
-      .filter((onset) => onset.minSensitivity <= DEFAULT_ONSET_SENSITIVITY)
-      .map((onset) => onset.seconds.toFixed(6));
+  async run(fileEngine, [inputPath]) {
+    return (await detectFileOnsets(fileEngine, inputPath)).map((seconds) => seconds.toFixed(6));
   },
 };
 
 const renderPad: Subcommand = {
   parameterNames: ['IN', 'OUT.wav', 'SEMITONES'],
-  async run({ engine, importFile, writeOutput }, [inputPath, outputPath, semitones]) {
+  async run(fileEngine, [inputPath, outputPath, semitones]) {
     const pitchSemitones = parseNumber('SEMITONES', semitones, PITCH_RANGE_SEMITONES);
-    const format = await importFile(audioId, inputPath);
-    const region = { audioId, startSeconds: 0, endSeconds: getDurationSeconds(format) };
-    const sound = { ...DEFAULT_PAD_SETTINGS, ...region, pitchSemitones };
-    await writeOutput(outputPath, (path) =>
-      engine.renderOffline({
-        commands: [
-          { type: 'setPad', padIndex: 0, sound },
-          { type: 'triggerPad', padIndex: 0 },
-        ],
-        frameCount: Math.ceil(format.frameCount / 2 ** (pitchSemitones / 12)),
-        outputs: [{ bus: 'sampler', path }],
-        sampleFormat: 'float32',
-        preventsClipping: false,
-      }),
-    );
+    await renderPadFile(fileEngine, inputPath, outputPath, pitchSemitones);
   },
 };
 
 const stretchAudio: Subcommand = {
   parameterNames: ['IN', 'OUT.wav', 'FROM_BPM', 'TO_BPM'],
-  async run({ engine, finishJob, openInput, saveFile }, [inputPath, outputPath, fromBpm, toBpm]) {
-    const layerBpm = parseNumber('FROM_BPM', fromBpm, BPM_RANGE);
-    const bpm = parseNumber('TO_BPM', toBpm, BPM_RANGE);
-    const layers = [{ path: await openInput(inputPath), bpm: layerBpm }];
-    await finishJob(engine.mixLayers({ audioId, layers, bpm }));
-    await saveFile(audioId, outputPath);
+  async run(fileEngine, [inputPath, outputPath, fromBpm, toBpm]) {
+    await stretchFile(fileEngine, inputPath, outputPath, {
+      fromBpm: parseNumber('FROM_BPM', fromBpm, BPM_RANGE),
+      toBpm: parseNumber('TO_BPM', toBpm, BPM_RANGE),
+    });
+  },
+};
+
+const renderMix: Subcommand = {
+  parameterNames: ['SECONDS'],
+  async run(fileEngine, [secondsText]) {
+    const seconds = parseNumber('SECONDS', secondsText, { min: 0, max: 86_400 });
+    await startReferenceMix(fileEngine);
+    return [JSON.stringify({ cpuSeconds: measureRendering(fileEngine, seconds) })];
   },
 };
 
@@ -75,4 +59,5 @@ export const SUBCOMMANDS = new Map<string, Subcommand>([
   ['detect-onsets', detectOnsets],
   ['render-pad', renderPad],
   ['stretch-audio', stretchAudio],
+  ['render-mix', renderMix],
 ]);
