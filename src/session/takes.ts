@@ -8,7 +8,7 @@ import { getLoopAudioId } from '../domain/loop';
 import type { Project } from '../domain/project';
 import { parseProject } from '../domain/projectSchema';
 import type { FinishedTake, TakeEndReason } from '../domain/take';
-import { getProjectDirectory } from '../storage/paths';
+import { getProjectDirectory, getTakeManifestPath } from '../storage/paths';
 import type { Device } from './device/createDevice';
 import type { Autosave } from './library/autosave';
 import { createRecordingGate, type RecordingGate } from './library/recordingGate';
@@ -70,6 +70,12 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
     void gate.refreshFreeStorage();
   }
 
+  /** The engine finished it before the discard arrived. Its manifest would bring it back. */
+  function removeDiscardedTake({ projectId, takeId }: FinishedTake): void {
+    engine.unloadAudio({ audioId: takeId });
+    services.fileSystem.deletePath(getTakeManifestPath(projectId, takeId)).catch(services.logError);
+  }
+
   async function recoverTakes(): Promise<void> {
     const directory = getProjectDirectory(projectStore.getProject().id);
     const { takes } = await engine.recoverTakes({ directory });
@@ -108,6 +114,7 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
   });
   engine.addListener('takeFinished', ({ take }) => {
     if (isActive(take.takeId)) handleFinishedTake(take);
+    else removeDiscardedTake(take);
     deactivateTake(take.takeId);
   });
 
