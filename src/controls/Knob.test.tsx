@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { doubleTapControl, dragControl } from '../../test/support/gestures';
 import { ControlHostContext, Knob } from '.';
@@ -36,6 +37,19 @@ test('reports the final value once when the drag ends', () => {
   dragControl('Decay', [10, 20]);
 
   expect(onChangeEnd.mock.calls).toEqual([[120]]);
+});
+
+test('ends a drag when it unmounts', () => {
+  const { onChangeEnd } = renderKnob();
+  const { handlers } = getByGestureTestId('Decay drag');
+  act(() => {
+    handlers.onBegin();
+    handlers.onChange({ changeX: 0, changeY: -10, velocityX: 0, velocityY: -1000 });
+  });
+
+  screen.unmount();
+
+  expect(onChangeEnd.mock.calls).toEqual([[100]]);
 });
 
 test('takes finer steps during a slow drag', () => {

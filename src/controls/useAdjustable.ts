@@ -1,4 +1,4 @@
-import { use, useMemo, useRef, useState } from 'react';
+import { use, useEffect, useMemo, useRef, useState } from 'react';
 import type { AccessibilityActionEvent, ViewProps } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
@@ -98,6 +98,9 @@ export function useAdjustable(props: AdjustableProps, travel: number): Adjustabl
     if (drag?.hasChanged) onChangeEnd?.(drag.value);
     setDraggedValue(null);
   });
+
+  // A gesture reports nothing after its view unmounts.
+  useEffect(() => endDrag, [endDrag]);
 
   const gesture = useMemo(() => {
     const drag = Gesture.Pan()
