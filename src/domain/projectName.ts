@@ -3,6 +3,8 @@ import * as yup from 'yup';
 
 import { MAX_PROJECT_NAME_LENGTH } from './limits';
 
+export const PRACTICE_PROJECT_NAME = 'Tutorial';
+
 const UNTITLED_PATTERN = /^Untitled (\d{1,9})$/;
 /** Characters that a file system forbids, or that a file URL would interpret. */
 const UNSAFE_FILE_NAME_PATTERN = /[\\/:*?"<>|%#\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu;

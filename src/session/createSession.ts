@@ -30,7 +30,7 @@ export function createSession(services: Services) {
   const tempo = createTempo(core, takes);
   const looperContext = { ...core, device, takes, transport, tempo };
   const history = createHistory(core, takes);
-  const tutorial = createTutorial(core, library, autosave);
+  const tutorial = createTutorial(core, { library, autosave, takes });
   pollInBackground(core, device, takes);
   keepAwakeWhilePlaying(core, takes);
 
@@ -53,7 +53,7 @@ export function createSession(services: Services) {
       await device.startDevice();
       await library.openLastProject();
       await takes.refreshFreeStorage();
-      if (!core.settings.getState().tutorialDone) tutorial.showWelcome();
+      tutorial.offerTutorial();
     },
     close(): void {
       closeController.abort();

@@ -122,3 +122,15 @@ test('opening a project clears the history', () => {
 
   expect(store.getState().undoStack).toEqual([]);
 });
+
+test('undo of a gesture retains an edit that was made during it', () => {
+  const store = createProjectStore(PROJECT);
+  store.applyGestureEdit('master', setField('masterGainDb', -1));
+  store.applyEdit((project) => addTake(project, TAKE));
+  store.applyGestureEdit('master', setField('masterGainDb', -2));
+  store.endGesture('master');
+
+  store.undoEdit();
+
+  expect(store.getProject().tracks[0].loop).not.toBeNull();
+});

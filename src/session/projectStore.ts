@@ -5,17 +5,15 @@ import type { LoopTrack, Project, ProjectEdit } from '../domain/project';
 
 export const MAX_UNDO_STEPS = 100;
 
-export type ProjectState = {
-  project: Project;
-  undoStack: readonly Project[];
-  redoStack: readonly Project[];
-};
+export type EditHistory = { undoStack: readonly Project[]; redoStack: readonly Project[] };
+
+export type ProjectState = EditHistory & { project: Project };
 
 export type ProjectStore = StoreApi<ProjectState> & {
   getProject(): Project;
-  /** Replaces the open project and clears the history. */
-  openProject(project: Project): void;
-  /** One undo step. An edit that returns its argument is no step. */
+  /** Replaces the open project and its history, which is empty by default. */
+  openProject(project: Project, history?: EditHistory): void;
+  /** One undo step, which ends all gestures. An edit that returns its argument is no step. */
   applyEdit(edit: ProjectEdit): void;
   /** All edits with one `gestureId` form one undo step, until `endGesture`. */
   applyGestureEdit(gestureId: string, edit: ProjectEdit): void;
@@ -25,6 +23,8 @@ export type ProjectStore = StoreApi<ProjectState> & {
   undoEdit(): void;
   redoEdit(): void;
 };
+
+const EMPTY_HISTORY: EditHistory = { undoStack: [], redoStack: [] };
 
 function retainMute(restored: LoopTrack, current: LoopTrack): LoopTrack {
   const isSameLoop =
@@ -41,23 +41,25 @@ function retainUntrackedFields(restored: Project, current: Project): Project {
 
 /** Holds the open project and its undo history. */
 export function createProjectStore(initialProject: Project): ProjectStore {
-  const store = createStore<ProjectState>(() => ({
-    project: initialProject,
-    undoStack: [],
-    redoStack: [],
-  }));
+  const store = createStore<ProjectState>(() => ({ project: initialProject, ...EMPTY_HISTORY }));
   const openGestureIds = new Set<string>();
   const getProject = (): Project => store.getState().project;
 
-  function applyEdit(edit: ProjectEdit): void {
+  function addUndoStep(nextProject: Project): void {
     const { project, undoStack } = store.getState();
-    const nextProject = edit(project);
-    if (nextProject === project) return;
     store.setState({
       project: nextProject,
       undoStack: [...undoStack, project].slice(-MAX_UNDO_STEPS),
       redoStack: [],
     });
+  }
+
+  function applyEdit(edit: ProjectEdit): void {
+    const nextProject = edit(getProject());
+    if (nextProject === getProject()) return;
+    // Otherwise the rest of a drag would join this step, and undoing the drag would remove a take.
+    openGestureIds.clear();
+    addUndoStep(nextProject);
   }
 
   function applyUntrackedEdit(edit: ProjectEdit): void {
@@ -83,15 +85,16 @@ export function createProjectStore(initialProject: Project): ProjectStore {
     getProject,
     applyEdit,
     applyUntrackedEdit,
-    openProject(project) {
+    openProject(project, history = EMPTY_HISTORY) {
       openGestureIds.clear();
-      store.setState({ project, undoStack: [], redoStack: [] });
+      store.setState({ ...history, project });
     },
     applyGestureEdit(gestureId, edit) {
       if (openGestureIds.has(gestureId)) return applyUntrackedEdit(edit);
-      const previousProject = getProject();
-      applyEdit(edit);
-      if (getProject() !== previousProject) openGestureIds.add(gestureId);
+      const nextProject = edit(getProject());
+      if (nextProject === getProject()) return;
+      openGestureIds.add(gestureId);
+      addUndoStep(nextProject);
     },
     endGesture: (gestureId) => void openGestureIds.delete(gestureId),
     undoEdit: () => restoreFrom('undoStack'),

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 
-import { addLoop, getProjectNames, relaunch } from '../../test/support/projects';
+import { addLoop, answerOperation, getProjectNames, relaunch } from '../../test/support/projects';
 import { startSessionHarness } from '../../test/support/sessionHarness';
+import { clearLoop } from '../domain/loop';
 import { getProjectDirectory } from '../storage/paths';
 import { TUTORIAL_STEPS } from './tutorial';
 
@@ -84,4 +85,52 @@ test('turning the box by hand moves to the step of the face in view', async () =
   harness.session.navigation.goToFace('master');
 
   expect(TUTORIAL_STEPS[harness.session.tutorial.getState().stepIndex].id).toBe('master');
+});
+
+test('a replay retains the undo history and the audio that only it references', async () => {
+  const harness = await startSessionHarness();
+  await addLoop(harness, 0);
+  harness.session.projectStore.applyEdit((project) => clearLoop(project, 0));
+  await startPractice(harness);
+  await finishTutorial(harness);
+
+  harness.session.history.undo();
+  await harness.settle();
+
+  expect(harness.session.audioCache.getState()).toEqual({ loop0: 'ready' });
+});
+
+test('a tutorial that is restarted from within still returns to the open project', async () => {
+  const harness = await startSessionHarness();
+  await addLoop(harness, 0);
+  const expectedId = harness.getProject().id;
+  await startPractice(harness);
+
+  await startPractice(harness);
+  await finishTutorial(harness);
+
+  expect(harness.getProject().id).toBe(expectedId);
+});
+
+test('a practice project that the player saves is kept', async () => {
+  const harness = await startSessionHarness();
+  await startPractice(harness);
+  const saving = harness.session.library.saveProject();
+  await answerOperation(harness, saving, 'CANCEL');
+
+  await finishTutorial(harness);
+
+  expect(harness.getProject()).toMatchObject({ name: 'Untitled 1', bpm: 77 });
+});
+
+test('a first tutorial that a relaunch interrupts still ends with a new empty project', async () => {
+  const harness = await startSessionHarness();
+  await startPractice(harness);
+  harness.system.setState({ isForeground: false });
+  await harness.settle();
+  const relaunched = await relaunch(harness);
+
+  await finishTutorial(relaunched);
+
+  expect(relaunched.getProject()).toMatchObject({ name: 'Untitled 1', bpm: 120 });
 });

@@ -1,9 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { PRACTICE_PROJECT_NAME } from '../domain/projectName';
+import type { ProjectSummary } from '../domain/projectSummary';
 import type { Autosave } from './library/autosave';
 import type { Library } from './library/createLibrary';
 import type { FaceId } from './navigation';
+import type { EditHistory } from './projectStore';
 import type { SessionCore } from './sessionCore';
+import type { Takes } from './takes';
 
 export const TUTORIAL_STEPS = [
   { id: 'startClick', faceId: 'perform' },
@@ -18,12 +22,12 @@ export const TUTORIAL_STEPS = [
 
 export type TutorialStepId = (typeof TUTORIAL_STEPS)[number]['id'];
 
-export const PRACTICE_PROJECT_NAME = 'Tutorial';
-
 export type TutorialState = { stage: 'closed' | 'welcome' | 'steps'; stepIndex: number };
 
 /** The steps run in a practice project, so that nothing the player tries changes their own. */
 export type Tutorial = StoreApi<TutorialState> & {
+  /** At launch: shows the welcome unless the tutorial has been finished or skipped before. */
+  offerTutorial(): void;
   showWelcome(): void;
   startSteps(): Promise<void>;
   /** An index past the last step finishes the tutorial. */
@@ -31,15 +35,21 @@ export type Tutorial = StoreApi<TutorialState> & {
   finishTutorial(): Promise<void>;
 };
 
-/** `returnProjectId` is null when the project that was open was new and unchanged. */
-type Practice = { projectId: string; returnProjectId: string | null };
+/** The project that was open before the steps began. */
+type PreviousProject = { id: string; history: EditHistory };
 
-export function createTutorial(core: SessionCore, library: Library, autosave: Autosave): Tutorial {
+type TutorialParts = { library: Library; autosave: Autosave; takes: Takes };
+
+export function createTutorial(core: SessionCore, parts: TutorialParts): Tutorial {
   const { projectStore, navigation, settings } = core;
+  const { library, autosave, takes } = parts;
   const store = createStore<TutorialState>(() => ({ stage: 'closed', stepIndex: 0 }));
-  let practice: Practice | null = null;
+  let previousProject: PreviousProject | null = null;
 
-  const findListedProject = (projectId: string) =>
+  const getPracticeId = (): string | null => library.getState().practiceProjectId;
+  const showWelcome = (): void => store.setState({ stage: 'welcome' });
+
+  const findListedProject = (projectId: string): ProjectSummary | undefined =>
     library.getState().projects.find(({ id }) => id === projectId);
 
   function goToStep(stepIndex: number): void {
@@ -48,38 +58,51 @@ export function createTutorial(core: SessionCore, library: Library, autosave: Au
     navigation.goToFace(TUTORIAL_STEPS[stepIndex].faceId);
   }
 
+  /** Resolves with false when the open project cannot be saved and the player stays in it. */
+  async function enterPractice(): Promise<boolean> {
+    // A running take adds an undo step as it finishes.
+    await takes.finishAllTakes();
+    const { project, ...history } = projectStore.getState();
+    if (!(await library.openNewProject())) return false;
+    previousProject = { id: project.id, history };
+    projectStore.applyUntrackedEdit((current) => ({ ...current, name: PRACTICE_PROJECT_NAME }));
+    library.setState({ practiceProjectId: projectStore.getProject().id });
+    return true;
+  }
+
   async function startSteps(): Promise<void> {
-    const previousId = projectStore.getProject().id;
     store.setState({ stage: 'closed' });
-    if (!(await library.openNewProject())) return;
-    projectStore.applyUntrackedEdit((project) => ({ ...project, name: PRACTICE_PROJECT_NAME }));
-    practice = {
-      projectId: projectStore.getProject().id,
-      returnProjectId: findListedProject(previousId)?.id ?? null,
-    };
-    goToStep(0);
+    if (getPracticeId() !== null || (await enterPractice())) goToStep(0);
   }
 
   /** A practice project that the player has renamed is theirs, and stays. */
-  async function leavePractice({ projectId, returnProjectId }: Practice): Promise<void> {
+  async function leavePractice(practiceId: string): Promise<void> {
     const openProject = projectStore.getProject();
-    const isOpen = openProject.id === projectId;
-    const name = isOpen ? openProject.name : findListedProject(projectId)?.name;
+    const isOpen = openProject.id === practiceId;
+    const name = isOpen ? openProject.name : findListedProject(practiceId)?.name;
     if (name !== PRACTICE_PROJECT_NAME) return;
-    if (isOpen && returnProjectId && findListedProject(returnProjectId)) {
-      await library.openProject(returnProjectId);
+    if (isOpen && previousProject && findListedProject(previousProject.id)) {
+      await library.openProject(previousProject.id, previousProject.history);
     }
-    await library.discardProject(projectId);
+    await library.discardProject(practiceId);
   }
 
   async function finishTutorial(): Promise<void> {
-    const finishedPractice = practice;
-    practice = null;
+    const practiceId = getPracticeId();
+    library.setState({ practiceProjectId: null });
     store.setState({ stage: 'closed' });
     settings.setState({ tutorialDone: true });
     autosave.requestSave();
     navigation.goToFace('perform');
-    if (finishedPractice) await leavePractice(finishedPractice);
+    if (practiceId !== null) await leavePractice(practiceId);
+  }
+
+  function offerTutorial(): void {
+    if (settings.getState().tutorialDone) return;
+    const { id, name } = projectStore.getProject();
+    // The app was closed during the steps.
+    if (name === PRACTICE_PROJECT_NAME) library.setState({ practiceProjectId: id });
+    showWelcome();
   }
 
   // The player may turn the box by hand; the tutorial continues on the face that comes into view.
@@ -91,12 +114,13 @@ export function createTutorial(core: SessionCore, library: Library, autosave: Au
   });
 
   projectStore.subscribe(({ project }) => {
-    if (practice && project.id !== practice.projectId) void finishTutorial();
+    if (getPracticeId() !== null && project.id !== getPracticeId()) void finishTutorial();
   });
 
   return {
     ...store,
-    showWelcome: () => store.setState({ stage: 'welcome' }),
+    offerTutorial,
+    showWelcome,
     startSteps,
     goToStep,
     finishTutorial,

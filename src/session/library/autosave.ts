@@ -7,6 +7,7 @@ import { throwIfCancelled } from '../../export/task';
 import type { StoredProject } from '../../storage/encodeProject';
 import { getProjectDirectory, getTakeManifestPath } from '../../storage/paths';
 import type { Repository } from '../../storage/repository';
+import type { EditHistory } from '../projectStore';
 import type { SessionCore } from '../sessionCore';
 import { isStorageFullError } from './describeError';
 import type { LibraryStore } from './libraryStore';
@@ -18,7 +19,7 @@ export type Autosave = {
   /** `storedSettings` is what `repository` holds. */
   connect(repository: Repository, storedSettings: DeviceSettings | null): void;
   /** Opens a project in the store. Unsaved changes to the previous one are dropped. */
-  openProject(storedProject: StoredProject, isStored: boolean): void;
+  openProject(storedProject: StoredProject, isStored: boolean, history?: EditHistory): void;
   /** The open project as the next save writes it. */
   getOpenProject(): StoredProject | null;
   /** Whether the open project has a row and a directory, which a take needs to be recoverable. */
@@ -139,12 +140,12 @@ export function createAutosave(core: SessionCore, library: LibraryStore): Autosa
       savedSettings = settings.getState();
       repository = connectedRepository;
     },
-    openProject(storedProject, isAlreadyStored) {
+    openProject(storedProject, isAlreadyStored, history) {
       const { id, name, createdAt, colorIndex } = storedProject.project;
       openProject = null;
       // Audio IDs are unique only within a project, so an empty one first unloads all audio.
       projectStore.openProject(createProject({ id, name, createdAt, colorIndex }));
-      projectStore.openProject(storedProject.project);
+      projectStore.openProject(storedProject.project, history);
       openProject = storedProject;
       savedProject = isAlreadyStored ? storedProject : null;
       manifestPaths.clear();

@@ -6,6 +6,7 @@ import { openDatabase } from '../../storage/openDatabase';
 import { CACHE_DIRECTORY } from '../../storage/paths';
 import { retainExistingDirectories } from '../../storage/projectFiles';
 import { createRepository } from '../../storage/repository';
+import type { EditHistory } from '../projectStore';
 import type { SessionCore } from '../sessionCore';
 import { duplicateProject, saveProjectAs } from './copyProject';
 import { deleteProject, discardProject, renameProject, saveProject } from './editProject';
@@ -25,7 +26,8 @@ export type Library = StoreApi<LibraryState> & {
   openLastProject(): Promise<void>;
   /** Resolves with false when the open project cannot be saved and the player stays in it. */
   openNewProject(): Promise<boolean>;
-  openProject(projectId: string): Promise<void>;
+  /** `history` is what the project had when it was last open. Its audio files are kept. */
+  openProject(projectId: string, history?: EditHistory): Promise<void>;
   selectProject(projectId: string): void;
   saveProject(): Promise<void>;
   saveProjectAs(): Promise<void>;
@@ -76,7 +78,7 @@ export function createLibrary(core: SessionCore, parts: LibraryParts): Library {
     },
     openLastProject: () => openLastProject(getContext()),
     openNewProject: () => openNewProject(getContext()),
-    openProject: (projectId) => openProject(getContext(), projectId),
+    openProject: (projectId, history) => openProject(getContext(), projectId, history),
     selectProject: (selectedProjectId) => parts.library.setState({ selectedProjectId }),
     saveProject: () => saveProject(getContext()),
     saveProjectAs: () => saveProjectAs(getContext()),

@@ -1,4 +1,10 @@
-import { getProjectNameError, isUntitled, projectNameSchema } from '../../domain/projectName';
+import {
+  createUntitledName,
+  getProjectNameError,
+  isUntitled,
+  PRACTICE_PROJECT_NAME,
+  projectNameSchema,
+} from '../../domain/projectName';
 import { getProjectDirectory } from '../../storage/paths';
 import type { PromptText } from '../prompts';
 import type { LibraryContext } from './libraryContext';
@@ -27,8 +33,17 @@ async function writeName(context: LibraryContext, projectId: string, name: strin
   context.library.listProject(renamed);
 }
 
+/** With another name, the tutorial's project outlasts the tutorial. */
+function renamePracticeProject({ projectStore, library }: LibraryContext): void {
+  const { id, name: currentName } = projectStore.getProject();
+  if (id !== library.getState().practiceProjectId || currentName !== PRACTICE_PROJECT_NAME) return;
+  const name = createUntitledName(library.getNames());
+  projectStore.applyUntrackedEdit((project) => ({ ...project, name }));
+}
+
 export async function saveProject(context: LibraryContext): Promise<void> {
   const { autosave, projectStore, services } = context;
+  renamePracticeProject(context);
   const { id, name: currentName } = projectStore.getProject();
   autosave.markListed();
   autosave.requestSave();

@@ -8,6 +8,8 @@ export type LibraryState = {
   projects: readonly ProjectSummary[];
   /** Not among `projects` while it is a new project that has never been changed. */
   selectedProjectId: string | null;
+  /** The tutorial's project, which is deleted at its end unless the player renames or saves it. */
+  practiceProjectId: string | null;
   /** Why the last save failed, until one succeeds. */
   saveFailure: 'storageFull' | 'error' | null;
 };
@@ -23,6 +25,7 @@ export function createLibraryStore(): LibraryStore {
   const store = createStore<LibraryState>(() => ({
     projects: [],
     selectedProjectId: null,
+    practiceProjectId: null,
     saveFailure: null,
   }));
 

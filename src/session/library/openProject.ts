@@ -9,6 +9,7 @@ import {
   removeAbandonedProjects,
   removeUnreferencedFiles,
 } from '../../storage/projectFiles';
+import type { EditHistory } from '../projectStore';
 import { describeError } from './describeError';
 import type { LibraryContext } from './libraryContext';
 
@@ -63,8 +64,9 @@ async function enterProject(
   storedProject: StoredProject,
   /** The project's files before it opens; null for a new project. */
   fileNames: string[] | null,
+  history?: EditHistory,
 ): Promise<void> {
-  context.autosave.openProject(storedProject, fileNames !== null);
+  context.autosave.openProject(storedProject, fileNames !== null, history);
   context.library.setState({ selectedProjectId: storedProject.project.id });
   // The project is usable without these steps, and the next opening repeats them.
   await recoverAndCleanUp(context, fileNames ?? []).catch(context.services.logError);
@@ -91,12 +93,17 @@ export async function openNewProject(context: LibraryContext): Promise<boolean> 
   return isOpened ?? false;
 }
 
-export async function openProject(context: LibraryContext, projectId: string): Promise<void> {
+export async function openProject(
+  context: LibraryContext,
+  projectId: string,
+  history?: EditHistory,
+): Promise<void> {
   await context.runOperation('Could not open the project', async () => {
     if (context.isOpen(projectId)) return;
     const storedProject = await context.readProject(projectId);
     const fileNames = await listFileNames(context.services.fileSystem, projectId);
-    if (await leaveProject(context)) await enterProject(context, storedProject, fileNames);
+    if (!(await leaveProject(context))) return;
+    await enterProject(context, storedProject, fileNames, history);
   });
 }
 
