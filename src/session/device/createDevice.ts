@@ -18,13 +18,18 @@ export type Device = DeviceStore &
      * prompt and does not reject, so the app opens without sound.
      */
     startDevice(): Promise<void>;
+    /**
+     * Reopens a closed stream. The system does not always announce the end of an interruption, so
+     * each control that starts a sound calls this.
+     */
+    resumeStream(): void;
     /** Monitoring turns on only once the input is open on a route that cannot feed back. */
     setMonitoring(isEnabled: boolean): Promise<void>;
   };
 
 /** The audio hardware, the microphone permission and the connection to a computer. */
 export function createDevice(core: SessionCore): Device {
-  const { services, engine, settings, closeSignal } = core;
+  const { services, engine, engineSync, settings, closeSignal } = core;
   const store = createDeviceStore();
   const stream = createStream(core, store);
   const host = createHost(core, store);
@@ -47,6 +52,10 @@ export function createDevice(core: SessionCore): Device {
     }
   }
 
+  function resumeStream(): void {
+    if (store.getState().status !== 'running') void stream.updateStream();
+  }
+
   syncRouting(core, store);
   showDeviceNotices(services, store);
   followLifecycle(core, store, stream, microphone);
@@ -54,9 +63,10 @@ export function createDevice(core: SessionCore): Device {
     'abort',
     services.engineBinding.addDeviceListener(handleDeviceEvent),
   );
-  // The system does not always announce the end of an interruption, so Play retries.
-  engine.addListener('transportStarted', () => {
-    if (store.getState().status !== 'running') void stream.updateStream();
+  engine.addListener('transportStarted', resumeStream);
+  // A stream that stalled may have made the engine refuse edits.
+  store.subscribe(({ status }, previous) => {
+    if (status !== previous.status) engineSync.synchronize();
   });
 
   return {
@@ -64,6 +74,7 @@ export function createDevice(core: SessionCore): Device {
     ...createLatency(core, store, microphone),
     openInput: microphone.openInput,
     requireInput: microphone.requireInput,
+    resumeStream,
     async startDevice() {
       await Promise.all([microphone.refreshPermission(), host.connectHost()]);
       await stream.updateStream();

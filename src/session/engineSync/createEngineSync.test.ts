@@ -1,5 +1,7 @@
 import fs from 'node:fs';
 
+import { SPEAKER_ROUTE } from '../../../dev/stand-ins/simulatedDevice';
+import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { startSessionHarness } from '../../../test/support/sessionHarness';
 import { createSine, getToneAmplitude } from '../../../test/support/signals';
 import { encodeWav } from '../../../test/support/wav';
@@ -95,4 +97,31 @@ test('a pad keeps its pitch when the device changes to 44.1 kHz', async () => {
   await harness.settle();
 
   expect(await measurePadTone(harness, 0, 44_100)).toBeCloseTo(0.5, 2);
+});
+
+test('runWithAudio waits for the reload that a change of sample rate causes', async () => {
+  const harness = await startSessionHarness();
+  const { engineSync, projectStore, audioCache } = harness.session;
+  await assignTone(harness, 0, 'tone');
+  const project = harness.getProject();
+  projectStore.undoEdit();
+
+  const context = { signal: new AbortController().signal, onProgress() {} };
+  const statuses = engineSync.runWithAudio(project, context, audioCache.getState);
+  harness.soundCard.startStream({ ...harness.soundCard.getStream(), sampleRate: 44_100 });
+
+  expect(await harness.finishTask(statuses)).toEqual({ tone: 'ready' });
+});
+
+test('an edit that a full queue refuses reaches the engine when the stream restarts', async () => {
+  const harness = await startSessionHarness();
+  const { engine, projectStore } = harness.session;
+  for (let count = 0; count < 1024; count++) engine.setParam({ param: 'clickGainDb', value: 0 });
+  projectStore.applyEdit((project) => ({ ...project, bpm: 90 }));
+  await harness.settle();
+
+  harness.device.setState({ route: SPEAKER_ROUTE });
+  await harness.processFrames(256);
+
+  expect(engine.readSnapshot()[SnapshotIndex.bpm]).toBe(90);
 });

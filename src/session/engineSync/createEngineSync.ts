@@ -5,15 +5,15 @@ import type { Project } from '../../domain/project';
 import type { ProjectStore } from '../projectStore';
 import type { ProgressContext } from '../prompts';
 import type { AudioCache } from './audioCache';
-import { getAudioRequests } from './audioRequests';
+import { getAudioRequests, type AudioRequest } from './audioRequests';
 import { getPlayableProject } from './playableProject';
 import { getSetupEntries, type SetupEntry } from './setupCommands';
 
 export type EngineSync = {
   /** The open project without the loops and sources whose audio is not loaded. */
   getPlayingProject(): Project;
-  /** Resolves when no audio of the open project is loading. */
-  waitUntilLoaded(): Promise<void>;
+  /** Sends what the engine lacks. Every change of the project calls this. */
+  synchronize(): void;
   /**
    * Loads the audio of `project`, which need not be the open one, and keeps it loaded while `action`
    * runs. Audio that fails to load has the status "failed". Rejects with the code "cancelled" when
@@ -74,12 +74,20 @@ export function createEngineSync(
     unloadUnusedAudio();
   }
 
-  async function loadProjectAudio(project: Project, onProgress?: (value: number) => void) {
+  function isLoadPending({ audioId }: AudioRequest): boolean {
+    const status = audioCache.getState()[audioId];
+    return status !== 'ready' && status !== 'failed';
+  }
+
+  async function loadProjectAudio(
+    project: Project,
+    onProgress: ProgressContext['onProgress'],
+  ): Promise<void> {
     const requests = getAudioRequests(project);
     const progresses = requests.map(() => 0);
     function reportProgress(index: number, progress: number): void {
       progresses[index] = progress;
-      onProgress?.(progresses.reduce((sum, value) => sum + value) / progresses.length);
+      onProgress(progresses.reduce((sum, value) => sum + value) / progresses.length);
     }
     await Promise.all(
       requests.map(async (request, index) => {
@@ -97,15 +105,22 @@ export function createEngineSync(
     sentEntries = [];
     synchronize();
   });
+  // The refused message may have been any batch, so the next one holds the whole project.
+  engine.addListener('error', ({ code }) => {
+    if (code === 'queueFull') sentEntries = [];
+  });
   synchronize();
 
   return {
     getPlayingProject: () => playingProject ?? projectStore.getProject(),
-    waitUntilLoaded: () => loadProjectAudio(projectStore.getProject()),
+    synchronize,
     async runWithAudio(project, { signal, onProgress }, action) {
       retainedProjects.push(project);
       try {
-        await Promise.race([loadProjectAudio(project, onProgress), rejectOnAbort(signal)]);
+        // A change of sample rate unloads all audio, and cancels the loads that are running.
+        do {
+          await Promise.race([loadProjectAudio(project, onProgress), rejectOnAbort(signal)]);
+        } while (getAudioRequests(project).some(isLoadPending));
         return await action();
       } finally {
         retainedProjects.splice(retainedProjects.indexOf(project), 1);
