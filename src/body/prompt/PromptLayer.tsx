@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { FocusableContext } from '../../controls';
@@ -30,9 +30,11 @@ export function PromptLayer({ layout, boxBottom, rotation }: PromptLayerProps): 
   const keyboardOverlap = (boxBottom - useKeyboardTop()) / layout.scale - layout.frameY;
 
   const { turn } = rotation;
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: isOpen && turn.value.toFaceId === null ? withTiming(1, { duration: 140 }) : 0,
-  }));
+  // An animation inside the style can stay at 0 when one prompt follows another within a frame.
+  const opacity = useDerivedValue(() =>
+    isOpen && turn.value.toFaceId === null ? withTiming(1, { duration: 140 }) : 0,
+  );
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
   const frame = {
     top: layout.frameY + layout.contentTop - SCRIM_OVERHANG,
     bottom: layout.frameY,
