@@ -14,22 +14,32 @@ export type ViewportControl = {
   resetZoom(): void;
 };
 
-/** Zoom and scroll state for a display `width` points wide. Give its component a key per recording. */
+type Zoom = { frameCount: number; viewport: Viewport };
+
+/** Zoom and scroll state for a display `width` points wide. A zoom holds for its `frameCount` only. */
 export function useViewport(frameCount: number, width: number): ViewportControl {
-  const fullViewport = { startSample: 0, sampleCount: frameCount };
-  const [viewport, setViewport] = useState<Viewport>(fullViewport);
+  const fullViewport = useMemo(() => ({ startSample: 0, sampleCount: frameCount }), [frameCount]);
+  const [zoom, setZoom] = useState<Zoom | null>(null);
+
+  function getViewport(state: Zoom | null): Viewport {
+    return state?.frameCount === frameCount ? state.viewport : fullViewport;
+  }
+
+  function updateViewport(update: (current: Viewport) => Viewport): void {
+    setZoom((state) => ({ frameCount, viewport: update(getViewport(state)) }));
+  }
 
   const zoomAt = useStableCallback((x: number, factor: number) =>
-    setViewport((current) =>
+    updateViewport((current) =>
       zoomViewport(current, factor, convertXToSample(current, x, width), frameCount),
     ),
   );
   const scrollBy = useStableCallback((distance: number) =>
-    setViewport((current) =>
+    updateViewport((current) =>
       scrollViewport(current, (-distance / width) * current.sampleCount, frameCount),
     ),
   );
-  const resetZoom = useStableCallback(() => setViewport(fullViewport));
+  const resetZoom = useStableCallback(() => setZoom(null));
   const pinchGesture = useMemo(
     () =>
       Gesture.Pinch()
@@ -38,5 +48,5 @@ export function useViewport(frameCount: number, width: number): ViewportControl 
     [zoomAt],
   );
 
-  return { viewport, pinchGesture, zoomAt, scrollBy, resetZoom };
+  return { viewport: getViewport(zoom), pinchGesture, zoomAt, scrollBy, resetZoom };
 }

@@ -75,9 +75,7 @@ export const WaveformEditor = memo(function WaveformEditor(
   const isVisible = useIsFaceVisible();
   const [width, height] = [props.width - 2 * WAVEFORM_INSET, props.height - BOTTOM_MARGIN];
   const viewportControl = useViewport(frameCount, width);
-  const { viewport, resetZoom } = viewportControl;
-  // A key per audio file would also reset the zoom, but would create a new canvas on every hit.
-  useLayoutEffect(resetZoom, [audioFile.id, resetZoom]);
+  const { viewport } = viewportControl;
   const isZoomed = viewport.sampleCount < frameCount;
   const levels = useBarLevels(audioFile, peaks, viewport, Math.floor(width / BAR_PITCH));
   useSelectionInView(model, viewportControl, width);
