@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { SnapshotIndex, type TakeDestination } from '../../modules/audio-engine/src';
-import { addTake } from '../domain/addTake';
+import { addTake, relocateTake } from '../domain/addTake';
 import { formatByteCount } from '../domain/byteCount';
 import { MAX_LOADED_AUDIO_BYTES } from '../domain/limits';
 import { getLoopAudioId } from '../domain/loop';
@@ -80,8 +80,9 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
     const directory = getProjectDirectory(projectStore.getProject().id);
     const { takes } = await engine.recoverTakes({ directory });
     const previousProject = projectStore.getProject();
-    for (const take of takes.filter(({ takeId }) => !isActive(takeId))) {
+    for (const recoveredTake of takes.filter(({ takeId }) => !isActive(takeId))) {
       try {
+        const take = relocateTake(projectStore.getProject(), recoveredTake);
         // A damaged manifest must not yield a project that can be saved but not opened.
         parseProject(addTake(projectStore.getProject(), take));
         adoptTake(take);

@@ -1,6 +1,12 @@
+import fs from 'node:fs';
+
+import { getLoopId } from '../../src/domain/loop';
+import { getProjectDirectory } from '../../src/storage/paths';
+import { createTemporaryDirectory } from '../support/cleanup';
 import { createFaults } from '../support/faults';
 import { runWithFileSizeLimit } from '../support/fileSizeLimit';
 import {
+  addLoop,
   answerOperation,
   applyEdit,
   getProjectNames,
@@ -9,6 +15,7 @@ import {
   openNewestProject,
   playProject,
   relaunch,
+  saveWithName,
   tapTrack,
 } from '../support/projects';
 import { startSessionHarness } from '../support/sessionHarness';
@@ -96,6 +103,23 @@ describe('after a crash', () => {
 
     expect(getLoop(relaunched)).not.toBeNull();
     expect(getProjectNames(relaunched)).toEqual(['Untitled 1']);
+  });
+
+  test('a take that is recovered late does not replace a newer loop', async () => {
+    const harness = await recordTone(1);
+    const directory = harness.resolvePath(getProjectDirectory(harness.getProject().id));
+    const takeDirectory = createTemporaryDirectory();
+    fs.cpSync(directory, takeDirectory, { recursive: true });
+    harness.session.history.undo();
+    await harness.processFrames(2000);
+    await addLoop(harness, 0, { id: 'newer' });
+    await saveWithName(harness, 'Song');
+    fs.cpSync(takeDirectory, directory, { recursive: true });
+
+    const { tracks } = (await relaunch(harness)).getProject();
+
+    expect(getLoopId(tracks[0].loop)).toBe('newer');
+    expect(tracks[1].loop).not.toBeNull();
   });
 
   test('a take is recovered only once', async () => {
