@@ -46,6 +46,13 @@ test('hands the base cycle and 1:1 to a remaining loop when the first is cleared
   expect([project.originTick, getBaseCycleTicks(project)]).toEqual([3 * BAR_TICKS, 2 * BAR_TICKS]);
 });
 
+test('returns 1:1 to the start of the pattern when the last loop is cleared', () => {
+  const pattern = { startTick: BAR_TICKS, lengthTicks: 2 * BAR_TICKS, hits: [] };
+  const project = addLoop(createEmptyProject({ pattern }), { startTick: 4 * BAR_TICKS });
+
+  expect(clearLoop(project, 0).originTick).toBe(BAR_TICKS);
+});
+
 test('has no base cycle after the last loop is cleared', () => {
   expect(getBaseCycleTicks(clearLoop(createLoopProject(), 0))).toBeNull();
 });

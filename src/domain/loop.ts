@@ -90,12 +90,12 @@ export function updateTrack(
   return { ...project, tracks };
 }
 
-/** Makes the bar in which the first loop starts 1:1. No barline moves. */
-export function moveOriginToBaseLoop(project: Project): Project {
-  const loop = getBaseLoop(project);
-  if (!loop) return project;
+/** Makes the bar in which the first loop starts, or else the pattern, 1:1. No barline moves. */
+export function moveOriginToFirstPhrase(project: Project): Project {
+  const startTick = getBaseLoop(project)?.anchorTick ?? project.pattern?.startTick;
+  if (startTick === undefined) return project;
   const { ticksPerBar } = getMeter(project.timeSignature);
-  const tick = loop.anchorTick + PICKUP_TOLERANCE_TICKS;
+  const tick = startTick + PICKUP_TOLERANCE_TICKS;
   return { ...project, originTick: getBarStartTick(tick, project.originTick, ticksPerBar) };
 }
 
@@ -120,7 +120,7 @@ export function addLoopTake(
   const loop = createUntrimmedLoop({ layers: [{ audioFile, bpm }], bpm, startTick, lengthTicks });
   const nextProject = updateTrack(project, trackIndex, { loop, isMuted: false });
   if (project.baseTrackIndex !== null) return nextProject;
-  return moveOriginToBaseLoop({ ...nextProject, baseTrackIndex: trackIndex });
+  return moveOriginToFirstPhrase({ ...nextProject, baseTrackIndex: trackIndex });
 }
 
 /** Returns `project` unchanged when the track no longer holds the overdubbed loop. */
@@ -139,5 +139,5 @@ export function clearLoop(project: Project, trackIndex: number): Project {
   if (trackIndex !== project.baseTrackIndex) return nextProject;
 
   const index = nextProject.tracks.findIndex((track) => track.loop !== null);
-  return moveOriginToBaseLoop({ ...nextProject, baseTrackIndex: index === -1 ? null : index });
+  return moveOriginToFirstPhrase({ ...nextProject, baseTrackIndex: index === -1 ? null : index });
 }

@@ -4,7 +4,7 @@ import {
   convertTakeSampleToTicks,
   convertTicksToTakeSample,
   createUntrimmedLoop,
-  moveOriginToBaseLoop,
+  moveOriginToFirstPhrase,
   updateTrack,
 } from './loop';
 import { getBarStartTick, getMeter } from './musicalTime';
@@ -128,7 +128,7 @@ function getRecordedTick(project: Project, loop: Loop, sample: number): number {
 
 function updateLoop(project: Project, trackIndex: number, loop: Loop): Project {
   const nextProject = updateTrack(project, trackIndex, { loop });
-  return trackIndex === project.baseTrackIndex ? moveOriginToBaseLoop(nextProject) : nextProject;
+  return trackIndex === project.baseTrackIndex ? moveOriginToFirstPhrase(nextProject) : nextProject;
 }
 
 /**
