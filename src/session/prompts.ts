@@ -59,10 +59,11 @@ export type Prompts = StoreApi<PromptState> & {
   /** Resolves with null when dismissed. */
   askText(prompt: PromptText & { field: PromptField; submitLabel: string }): Promise<string | null>;
   showMessage(prompt: PromptText): Promise<void>;
-  /** Shows a progress bar until `task` settles. CANCEL aborts the task's signal. */
+  /** Shows a progress bar until `task` settles. CANCEL and `controller` abort the task's signal. */
   runWithProgress<Result>(
     prompt: PromptText,
     task: (context: ProgressContext) => Promise<Result>,
+    controller?: AbortController,
   ): Promise<Result>;
 };
 
@@ -117,8 +118,7 @@ export function createPrompts(): Prompts {
     async showMessage(prompt) {
       await askQuestion(prompt, 'OK', () => []);
     },
-    async runWithProgress(prompt, task) {
-      const controller = new AbortController();
+    async runWithProgress(prompt, task, controller = new AbortController()) {
       const handle = showPrompt({
         ...prompt,
         progress: 0,

@@ -203,6 +203,16 @@ describe('STRETCH LOOPS', () => {
     expect([harness.getPrompt(), ...harness.errors]).toEqual([undefined]);
   });
 
+  test('closes its progress when another project opens', async () => {
+    const harness = await startWithLoop();
+    await beginStretch(harness, 100);
+
+    harness.session.projectStore.openProject(createEmptyProject());
+    await new Promise(setImmediate);
+
+    expect(harness.getPrompt()).toBeUndefined();
+  });
+
   test('keeps an undo that was pressed during its progress', async () => {
     const harness = await startWithLoop();
     await harness.recordLoop(1, 1);

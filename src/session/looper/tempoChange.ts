@@ -1,9 +1,9 @@
-import { EngineError } from '../../../modules/audio-engine/src';
 import { MAX_LOADED_AUDIO_BYTES } from '../../domain/limits';
 import { getLoopAudioId } from '../../domain/loop';
 import { getLoadedProjectByteCount } from '../../domain/memory';
-import type { Project, ProjectEdit } from '../../domain/project';
+import type { Project } from '../../domain/project';
 import { setBpm, stretchLoops } from '../../domain/tempo';
+import { isCancellation } from '../library/describeError';
 import type { SessionCore } from '../sessionCore';
 
 /** A loop whose audio is already missing does not prevent the stretch of the others. */
@@ -21,12 +21,8 @@ function hasStretchFailed(
   );
 }
 
-/** Computes the stretched audio while the loops play, then calls `applyEdit`. */
-async function stretchWithProgress(
-  core: SessionCore,
-  bpm: number,
-  applyEdit: (edit: ProjectEdit) => void,
-): Promise<void> {
+/** Computes the stretched audio while the loops play, then applies it. A project switch cancels. */
+async function stretchWithProgress(core: SessionCore, bpm: number): Promise<void> {
   const { projectStore, prompts, engineSync, services, navigation } = core;
   const original = projectStore.getProject();
   const stretched = stretchLoops(original, bpm);
@@ -44,18 +40,28 @@ async function stretchWithProgress(
     title: `Stretching to ${bpm.toFixed(1)} BPM`,
     message: 'The loops keep playing, and change together when they are ready.',
   };
+  function applyStretch(): void {
+    if (hasStretchFailed(core, original, stretched)) {
+      services.showToast('The loops could not be stretched. The tempo is unchanged.', 'error');
+    } else {
+      projectStore.applyEdit((project) => stretchLoops(project, bpm));
+    }
+  }
+
+  const controller = new AbortController();
+  const unsubscribe = projectStore.subscribe(({ project }) => {
+    if (project.id !== original.id) controller.abort();
+  });
   try {
-    await prompts.runWithProgress(prompt, (context) =>
-      engineSync.runWithAudio(stretched, context, () => {
-        if (hasStretchFailed(core, original, stretched)) {
-          services.showToast('The loops could not be stretched. The tempo is unchanged.', 'error');
-        } else {
-          applyEdit((project) => stretchLoops(project, bpm));
-        }
-      }),
+    await prompts.runWithProgress(
+      prompt,
+      (context) => engineSync.runWithAudio(stretched, context, applyStretch),
+      controller,
     );
   } catch (error) {
-    if (!(error instanceof EngineError && error.code === 'cancelled')) throw error;
+    if (!isCancellation(error)) throw error;
+  } finally {
+    unsubscribe();
   }
 }
 
@@ -63,12 +69,6 @@ async function stretchWithProgress(
 export async function changeTempoWithLoops(core: SessionCore, bpm: number): Promise<void> {
   const { projectStore, prompts } = core;
   const { id: projectId, bpm: currentBpm } = projectStore.getProject();
-  const isSameProject = (): boolean => projectStore.getProject().id === projectId;
-
-  function applyEdit(edit: ProjectEdit): void {
-    if (isSameProject()) projectStore.applyEdit(edit);
-  }
-
   const choice = await prompts.askChoice<'stretch' | 'keep'>({
     caption: 'TEMPO',
     title: `${currentBpm.toFixed(1)} to ${bpm.toFixed(1)} BPM`,
@@ -79,6 +79,7 @@ export async function changeTempoWithLoops(core: SessionCore, bpm: number): Prom
       { label: 'KEEP AUDIO', value: 'keep' },
     ],
   });
-  if (choice === 'keep') applyEdit((project) => setBpm(project, bpm));
-  if (choice === 'stretch' && isSameProject()) await stretchWithProgress(core, bpm, applyEdit);
+  if (projectStore.getProject().id !== projectId) return;
+  if (choice === 'keep') projectStore.applyEdit((project) => setBpm(project, bpm));
+  if (choice === 'stretch') await stretchWithProgress(core, bpm);
 }
