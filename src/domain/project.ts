@@ -12,7 +12,7 @@ export type Loop = Readonly<{
   layers: readonly LoopLayer[];
   /** The tempo to which the layers are stretched. "Keep audio" leaves it unlike the project's. */
   bpm: number;
-  /** The timeline tick at which the take began. */
+  /** The timeline tick of the take's first frame. */
   startTick: number;
   /** The exact length of the take as recorded, which RESET restores. */
   lengthTicks: number;

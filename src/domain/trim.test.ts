@@ -117,13 +117,40 @@ describe('trimLoop', () => {
     expect(convertTicksToTakeSample(loop, trimmed.tracks[0].loop.periodTicks)).toBeCloseTo(383_999);
   });
 
-  test('continues an unsnapped region from the playing sample', () => {
+  describe('with an unsnapped region', () => {
+    const freeProject = createLoopProject({ lengthTicks: 4.1 * BAR_TICKS });
+    const pattern = { startTick: 0, lengthTicks: BAR_TICKS, hits: [] };
     const position = { tick: 50 * BAR_TICKS, sample: 30_000 };
+    const trim = { start: 1000, end: 71_000 };
 
-    const trimmed = trimLoop(project, 0, { start: 1000, end: 71_000 }, position).tracks[0].loop;
+    test('continues a free loop that plays alone from the playing sample', () => {
+      const trimmed = trimLoop(freeProject, 0, trim, position).tracks[0].loop;
 
-    const elapsedTicks = position.tick - trimmed.anchorTick;
-    expect(1000 + (convertTicksToTakeSample(loop, elapsedTicks) % 70_000)).toBeCloseTo(30_000);
+      const elapsedTicks = position.tick - trimmed.anchorTick;
+      expect(1000 + (convertTicksToTakeSample(loop, elapsedTicks) % 70_000)).toBeCloseTo(30_000);
+    });
+
+    test.each([
+      ['a quantized loop', project],
+      [
+        'a quantized loop that was trimmed before',
+        trimLoop(project, 0, { start: 0, end: 90_001 }, null),
+      ],
+      ['a free loop beside another loop', addLoop(freeProject, { trackIndex: 1 })],
+      ['a free loop beside a pattern', { ...freeProject, pattern }],
+    ])('keeps %s at its recorded position', (_, original) => {
+      const trimmed = trimLoop(original, 0, trim, position).tracks[0].loop;
+
+      expect(convertTicksToTakeSample(loop, trimmed.anchorTick)).toBeCloseTo(trim.start);
+    });
+
+    test('keeps the phase against which a later loop was recorded', () => {
+      const original = addLoop(trimLoop(freeProject, 0, trim, position), { trackIndex: 1 });
+
+      const trimmed = trimLoop(original, 0, { ...trim, end: trim.end + 1 }, position);
+
+      expect(trimmed.tracks[0].loop.anchorTick).toBeCloseTo(original.tracks[0].loop.anchorTick);
+    });
   });
 
   test('moves 1:1 to the bar in which the trimmed first loop starts', () => {

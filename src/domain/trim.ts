@@ -131,9 +131,29 @@ function updateLoop(project: Project, trackIndex: number, loop: Loop): Project {
   return trackIndex === project.baseTrackIndex ? moveOriginToFirstPhrase(nextProject) : nextProject;
 }
 
+/** Whether `loop` has nothing to stay in phase with: no grid, no other loop and no pattern. */
+function isPhaseArbitrary(project: Project, loop: Loop): boolean {
+  const followsGrid = [loop.lengthTicks, loop.periodTicks].some((ticks) =>
+    isWholeBeats(project, ticks),
+  );
+  const hasOtherLoop = project.tracks.some((track) => track.loop && track.loop !== loop);
+  return !followsGrid && !hasOtherLoop && !project.pattern;
+}
+
+/** Moves the take along the timeline by at most half a period, so that it plays `position`. */
+function shiftToPosition(loop: Loop, position: LoopPosition): Loop {
+  const { trimStartSample, trimEndSample, startTick, anchorTick, periodTicks } = loop;
+  // The engine restarts a region that no longer holds its position.
+  const isInside = position.sample >= trimStartSample && position.sample < trimEndSample;
+  const elapsedSamples = isInside ? position.sample - trimStartSample : 0;
+  const offsetTicks = position.tick - convertTakeSampleToTicks(loop, elapsedSamples) - anchorTick;
+  const shiftTicks = offsetTicks - Math.round(offsetTicks / periodTicks) * periodTicks;
+  return { ...loop, startTick: startTick + shiftTicks, anchorTick: anchorTick + shiftTicks };
+}
+
 /**
- * A region of whole beats plays where it was recorded, as does any region while the loop is not
- * running (`position` is null). Any other region continues from `position`, so nothing jumps.
+ * The region plays where it was recorded. Only a running loop whose phase is arbitrary continues
+ * from `position` instead, so that it does not jump. `position` is null while the loop is stopped.
  */
 export function trimLoop(
   project: Project,
@@ -145,18 +165,17 @@ export function trimLoop(
   if (!loop || (trim.start === loop.trimStartSample && trim.end === loop.trimEndSample)) {
     return project;
   }
-  const periodTicks = getTrimTicks(project, loop, trim);
-  let anchorTick = getRecordedTick(project, loop, trim.start);
-  if (position && !isWholeBeats(project, periodTicks)) {
-    // The engine restarts a region that no longer holds its position.
-    const isInside = position.sample >= trim.start && position.sample < trim.end;
-    const elapsedSamples = isInside ? position.sample - trim.start : 0;
-    const repeatTick = position.tick - convertTakeSampleToTicks(loop, elapsedSamples);
-    // Of all the equivalent anchors, the one nearest to the recorded position moves 1:1 least.
-    anchorTick = repeatTick - Math.round((repeatTick - anchorTick) / periodTicks) * periodTicks;
-  }
-  const brackets = { trimStartSample: trim.start, trimEndSample: trim.end };
-  return updateLoop(project, trackIndex, { ...loop, ...brackets, anchorTick, periodTicks });
+
+  const trimmed: Loop = {
+    ...loop,
+    trimStartSample: trim.start,
+    trimEndSample: trim.end,
+    anchorTick: getRecordedTick(project, loop, trim.start),
+    periodTicks: getTrimTicks(project, loop, trim),
+  };
+  const continues =
+    position && isPhaseArbitrary(project, loop) && !isWholeBeats(project, trimmed.periodTicks);
+  return updateLoop(project, trackIndex, continues ? shiftToPosition(trimmed, position) : trimmed);
 }
 
 export function isLoopTrimmed(loop: Loop): boolean {

@@ -123,3 +123,17 @@ test('records audibly on a track whose muted loop was cleared', async () => {
 
   expect(getPlaybackError(harness, takeFrame + BAR_FRAMES, [takeFrame])).toBeLessThan(1e-6);
 });
+
+test('keeps a take that is asked to clear while its last input arrives', async () => {
+  const options = { project: { quantize: 'free' }, reportedRoundTripFrames: 3000 };
+  const harness = await startLooperSession(options);
+  harness.tapPad(0);
+  await harness.processFrames(24_000);
+  harness.tapPad(0);
+  await harness.processFrames(1000);
+
+  harness.sendToTrack(0, 'clearRequested');
+  await harness.finishTake();
+
+  expect([harness.getTrackStates()[0], harness.getPrompt()]).toEqual(['playing', undefined]);
+});
