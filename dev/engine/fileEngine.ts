@@ -12,7 +12,7 @@ import type { AudioFormat } from '../../src/domain/audioFile';
 import { createNodeAudioDecoder } from '../stand-ins/nodeAudioDecoder';
 import { createDataDirectories, resolveAppPath } from '../stand-ins/nodeFileSystem';
 import { createNativeEngine, type NativeEngine } from './nativeEngine';
-import { SAMPLE_RATE, writeWavFile } from './wavFiles';
+import { encodeWav, SAMPLE_RATE } from './wavFiles';
 
 /** Longer than any audio that the engine can load. */
 const MAX_SECONDS = 86_400;
@@ -88,7 +88,7 @@ function createFileEngine(temporaryDirectory: string): FileEngine {
 
   function writeSamples(channels: Float32Array[], sampleRate = SAMPLE_RATE): string {
     const filePath = createFilePath('wav');
-    writeWavFile(filePath, channels, sampleRate);
+    fs.writeFileSync(filePath, encodeWav(channels, sampleRate));
     return filePath;
   }
 
