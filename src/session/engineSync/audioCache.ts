@@ -11,7 +11,7 @@ export type AudioCacheState = Readonly<Record<string, AudioStatus | undefined>>;
 export type AudioCache = StoreApi<AudioCacheState> & {
   /** Starts the load unless it has started before. Never rejects; a failure sets the status. */
   requestAudio(request: AudioRequest, onProgress?: (progress: number) => void): Promise<void>;
-  /** Records audio that the engine loaded by itself: a take, an overdub's mix or an import. */
+  /** Records audio that the engine loaded by itself: a take or an overdub's mix. */
   markLoaded(audioId: string): void;
   /** Cancels or unloads all audio whose ID is not in `audioIds`. */
   retainOnly(audioIds: ReadonlySet<string>): void;

@@ -66,6 +66,21 @@ test('an imported file plays from its first sample', async () => {
   expect(getMaxDifference(output, TONE.subarray(0, 4800))).toBeLessThan(1e-6);
 });
 
+test.each([
+  ['while its job runs', () => {}],
+  ['just after its job', (harness) => harness.nativeEngine.waitUntilIdle()],
+])('an import plays when the sample rate changes %s', async (_, waitForJob) => {
+  const harness = await startInterceptedHarness(() => {
+    waitForJob(harness);
+    harness.soundCard.startStream({ ...harness.soundCard.getStream(), sampleRate: 44_100 });
+  });
+  await harness.importFile(2, 'tone.wav', TONE_WAV);
+
+  const output = await harness.renderOutput(4410, () => harness.tapPad(2));
+
+  expect(getToneAmplitude(output, 1000, 44_100)).toBeCloseTo(0.5, 2);
+});
+
 test('an import selects its pad', async () => {
   const harness = await startSamplerHarness();
 

@@ -1,4 +1,5 @@
-import type { AudioFile } from '../../domain/audioFile';
+import type { AudioEngine } from '../../../modules/audio-engine/src';
+import type { AudioFile, AudioFormat } from '../../domain/audioFile';
 import { MAX_SAMPLE_SECONDS } from '../../domain/limits';
 import { assignSource, createSampleSource } from '../../domain/pad';
 import type { PickedFile } from '../../services';
@@ -14,6 +15,20 @@ const MAX_LOADED_CHANNEL_COUNT = 2;
 
 type Excerpt = { inputPath: string; startSeconds: number; maxSeconds: number };
 
+/** Repeats a job that the engine cancels by itself, which it does when the sample rate changes. */
+async function runImportJob(
+  engine: AudioEngine,
+  parameters: Excerpt & { audioId: string; outputPath: string },
+  context: ProgressContext,
+): Promise<AudioFormat> {
+  try {
+    return await engine.importAudio(parameters, context);
+  } catch (error) {
+    if (!hasErrorCode(error, 'cancelled') || context.signal.aborted) throw error;
+    return runImportJob(engine, parameters, context);
+  }
+}
+
 /** Loads the excerpt and stores it in the open project. Returns null when cancelled too late. */
 async function storeExcerpt(
   { engine, projectStore, services }: SessionCore,
@@ -25,7 +40,7 @@ async function storeExcerpt(
   const audioId = services.createUuid();
   const outputPath = getAudioFilePath(projectId, audioId);
   await services.fileSystem.createDirectory(getProjectDirectory(projectId));
-  const format = await engine.importAudio({ ...excerpt, audioId, outputPath }, context);
+  const format = await runImportJob(engine, { ...excerpt, audioId, outputPath }, context);
   if (!context.signal.aborted && !request.signal.aborted) return { ...format, id: audioId };
 
   engine.unloadAudio({ audioId });
@@ -45,7 +60,7 @@ async function importPickedFile(
   { path, name }: PickedFile,
   decodedPath: string,
 ): Promise<void> {
-  const { prompts, projectStore, audioCache } = core;
+  const { prompts, projectStore } = core;
   const heading = { ...request.heading, message: name };
 
   const file = await prompts.runWithProgress({ ...heading, title: 'Reading the file' }, (context) =>
@@ -65,7 +80,6 @@ async function importPickedFile(
   if (!audioFile) return;
 
   const source = createSampleSource(audioFile, 'file', name);
-  audioCache.markLoaded(audioFile.id);
   projectStore.applyEdit((project) => assignSource(project, request.padIndex, source, 0));
 }
 
