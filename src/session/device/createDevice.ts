@@ -20,7 +20,7 @@ export type Device = DeviceStore &
     startDevice(): Promise<void>;
     /**
      * Reopens a closed stream. The system does not always announce the end of an interruption, so
-     * each control that starts a sound calls this.
+     * Play, the pads, LISTEN and PLAY LOOP call this.
      */
     resumeStream(): void;
     /** Monitoring turns on only once the input is open on a route that cannot feed back. */

@@ -4,6 +4,7 @@ import {
   SPEAKER_ROUTE,
 } from '../../../dev/stand-ins/simulatedDevice';
 import { readLoopFile, startDeviceHarness } from '../../../test/support/deviceHarness';
+import { addLoop, addPad } from '../../../test/support/projects';
 import { createSessionHarness } from '../../../test/support/sessionHarness';
 import { createSineSource, getPeak, getToneAmplitude } from '../../../test/support/signals';
 
@@ -147,6 +148,23 @@ describe('an interruption', () => {
     await harness.startPlayback();
 
     expect([harness.isStreamOpen(), harness.isPlaying()]).toEqual([true, true]);
+  });
+
+  test.each([
+    ['a pad', ({ sampler }) => sampler.pads.pressPad(0)],
+    ['LISTEN', ({ sampler }) => sampler.chopper.toggleListening()],
+    ['PLAY LOOP', ({ loopAdjust }) => loopAdjust.toggleSolo()],
+  ])('whose end is never announced is ended by %s', async (_, pressControl) => {
+    const harness = await startDeviceHarness();
+    await addLoop(harness, 0);
+    await addPad(harness, 0);
+    harness.soundCard.stopStream();
+    harness.device.emitEvent({ type: 'interrupted' });
+
+    pressControl(harness.session);
+    await harness.settle();
+
+    expect(harness.isStreamOpen()).toBe(true);
   });
 
   test('that still lasts makes Play stop again', async () => {

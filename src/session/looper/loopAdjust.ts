@@ -117,6 +117,7 @@ export function createLoopAdjust(context: LooperContext): LoopAdjust {
   function setSoloed(isSoloed: boolean): void {
     if (isSoloed === store.getState().isSoloed) return;
     engine.soloLoop({ trackIndex: isSoloed ? getTrackIndex() : null });
+    if (isSoloed) device.resumeStream();
     store.setState({ isSoloed });
   }
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { SnapshotIndex, type AudioEngine } from '../../../modules/audio-engine/src';
+import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { chopSource } from '../../domain/chop';
 import { addTappedMarker, moveMarker } from '../../domain/chopMarkers';
 import {
@@ -11,6 +11,7 @@ import {
   type SampleRegion,
 } from '../../domain/pad';
 import { findPadSource, type ChopMode, type SampleSource } from '../../domain/project';
+import type { Device } from '../device/createDevice';
 import type { SessionCore } from '../sessionCore';
 import type { Analysis } from './analysis';
 import { getChopPreview, type ChopDraft, type ChopPreview } from './chopPreview';
@@ -50,15 +51,10 @@ function formatDiscardNotice(discardedCount: number, bankIndex: number): string 
   return `Bank ${BANK_NAMES[bankIndex]} is full, so the ${slices} left out`;
 }
 
-function auditionRegion(engine: AudioEngine, source: SampleSource, region: SampleRegion): void {
-  const { id: audioId, sampleRate } = source.audioFile;
-  const startSeconds = region.startSample / sampleRate;
-  engine.startAudition({ audioId, startSeconds, endSeconds: region.endSample / sampleRate });
-}
-
 /** Previews and commits the chop of the selected pad's source. */
 export function createChopper(
   core: SessionCore,
+  device: Device,
   selection: Selection,
   analysis: Analysis,
 ): Chopper {
@@ -90,6 +86,13 @@ export function createChopper(
     store.setState(({ draft }) => ({ draft: { ...draft, ...changes, sourceId: source.id } }));
   }
 
+  function auditionRegion(source: SampleSource, region: SampleRegion): void {
+    const { id: audioId, sampleRate } = source.audioFile;
+    const startSeconds = region.startSample / sampleRate;
+    engine.startAudition({ audioId, startSeconds, endSeconds: region.endSample / sampleRate });
+    device.resumeStream();
+  }
+
   function stopListening(): void {
     if (!store.getState().isListening) return;
     engine.stopAudition();
@@ -98,7 +101,7 @@ export function createChopper(
 
   function startListening(): void {
     updateDraft(({ region }, source) => {
-      auditionRegion(engine, source, region);
+      auditionRegion(source, region);
       store.setState({ isListening: true });
       return { markers: undefined };
     });
@@ -152,7 +155,7 @@ export function createChopper(
     },
     auditionSlice(slice) {
       const source = findSource();
-      if (source && !store.getState().isListening) auditionRegion(engine, source, slice);
+      if (source && !store.getState().isListening) auditionRegion(source, slice);
     },
     toggleListening: () => (store.getState().isListening ? stopListening() : startListening()),
     tapMarker() {

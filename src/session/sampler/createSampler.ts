@@ -20,7 +20,7 @@ export type Sampler = {
 export function createSampler(core: SessionCore, device: Device, takes: Takes): Sampler {
   const selection = createSelection(core);
   const analysis = createAnalysis(core);
-  const chopper = createChopper(core, selection, analysis);
+  const chopper = createChopper(core, device, selection, analysis);
   return {
     selection,
     analysis,

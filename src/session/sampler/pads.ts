@@ -37,6 +37,7 @@ export function createPads(
       markerPadIndexes.delete(padIndex);
       if (projectStore.getProject().pads[padIndex].sourceId === null) return;
       engine.triggerPad({ padIndex });
+      dependencies.device.resumeStream();
       selection.selectPad(padIndex);
       chopper.dismissPreview();
     },
