@@ -1,3 +1,5 @@
+import { WaveFile } from 'wavefile';
+
 const { cos, exp, floor, sin, PI } = Math;
 
 const SAMPLE_RATE = 48_000;
@@ -23,4 +25,11 @@ export function createDrumBreak(hitCount: number): Float32Array {
     const swell = 0.7 + 0.3 * cos(hitIndex / 9);
     return swell * (tone + noise) * exp(-seconds / drum.decaySeconds);
   });
+}
+
+export function createDrumBreakWav(hitCount: number): Uint8Array {
+  const file = new WaveFile();
+  const samples = new Int16Array(createDrumBreak(hitCount).map((sample) => sample * 32_767));
+  file.fromScratch(1, SAMPLE_RATE, '16', samples);
+  return file.toBuffer();
 }

@@ -1,18 +1,10 @@
 import type { Page } from 'playwright-core';
-import { WaveFile } from 'wavefile';
 
 import { chooseFile, getButton, turnToFace } from '../../browser/previewPage';
-import { createDrumBreak } from '../../stand-ins/drumBreak';
+import { createDrumBreakWav } from '../../stand-ins/drumBreak';
 import type { Scenario } from '../scenario';
 
 const LONG_FILE_NAME = 'Rooftop session, second take (final mix, mastered).wav';
-
-function createDrumBreakWav(hitCount: number): Uint8Array {
-  const file = new WaveFile();
-  const samples = new Int16Array(createDrumBreak(hitCount).map((sample) => sample * 32_767));
-  file.fromScratch(1, 48_000, '16', samples);
-  return file.toBuffer();
-}
 
 async function importFile(page: Page, padName: string, name: string, bytes: Uint8Array) {
   await getButton(page, `Pad ${padName}, empty`).click();
