@@ -10,8 +10,9 @@ import {
   decodeWithSystem,
   type NativeAudioEngine,
 } from '../../modules/audio-engine/src/native';
-import type { AudioDecoder, Permissions, Services } from '../services';
+import type { AudioDecoder, DatabaseOptions, Permissions, Services } from '../services';
 import { createDirectory, getAbsolutePath } from './appDirectories';
+import { copyAndroidDatabase } from './copyDatabase';
 import { pickFile, shareFile } from './documents';
 import { expoFileSystem } from './expoFileSystem';
 import { createLifecycle } from './lifecycle';
@@ -59,6 +60,16 @@ function createAudioDecoder(nativeModule: NativeAudioEngine): AudioDecoder {
   };
 }
 
+function createDatabaseAdapter(options: DatabaseOptions): SQLiteAdapter {
+  try {
+    if (Platform.OS === 'android') copyAndroidDatabase();
+  } catch (error) {
+    // The app must open on a full disk, so that projects can be deleted.
+    logError(error);
+  }
+  return new SQLiteAdapter({ ...options, jsi: false });
+}
+
 /** The phone's implementations of `Services`. It creates the process's one engine. */
 export function createPlatformServices(): Services {
   const nativeModule = requireNativeModule<NativeAudioEngine>('AudioEngine');
@@ -71,7 +82,7 @@ export function createPlatformServices(): Services {
     fileSystem: expoFileSystem,
     permissions: createPermissions(nativeModule),
     lifecycle: createLifecycle(nativeModule),
-    createDatabaseAdapter: (options) => new SQLiteAdapter({ ...options, jsi: false }),
+    createDatabaseAdapter,
     pickFile,
     shareFile,
     showToast,

@@ -3,7 +3,11 @@ import logger from '@nozbe/watermelondb/utils/common/logger';
 
 import type { FileSystem, Services } from '../services';
 import { createEmptyFile } from './files';
-import { SCHEMA_VERSIONS_DIRECTORY } from './paths';
+import {
+  DATABASE_COPY_DIRECTORY,
+  LOST_DATABASES_DIRECTORY,
+  SCHEMA_VERSIONS_DIRECTORY,
+} from './paths';
 import { migrations, schema, SCHEMA_VERSION } from './schema';
 
 export class NewerDatabaseError extends Error {
@@ -45,4 +49,13 @@ export async function openDatabase(
   const adapter = services.createDatabaseAdapter({ schema, migrations });
   if ('initializingPromise' in adapter) await adapter.initializingPromise;
   return new Database({ adapter, modelClasses: Object.keys(schema.tables).map(createModelClass) });
+}
+
+/** After the database was lost, saves the platform's copy of it, which the next launch replaces. */
+export async function retainDatabaseCopy(fileSystem: FileSystem): Promise<void> {
+  const directory = `${LOST_DATABASES_DIRECTORY}/${Date.now()}`;
+  for (const { name } of await fileSystem.listDirectory(DATABASE_COPY_DIRECTORY)) {
+    await fileSystem.createDirectory(directory);
+    await fileSystem.copyFile(`${DATABASE_COPY_DIRECTORY}/${name}`, `${directory}/${name}`);
+  }
 }

@@ -1,5 +1,7 @@
 export const PROJECTS_DIRECTORY = 'documents/projects';
 export const SCHEMA_VERSIONS_DIRECTORY = 'documents/schema-versions';
+export const DATABASE_COPY_DIRECTORY = 'documents/database-copy';
+export const LOST_DATABASES_DIRECTORY = 'documents/lost-databases';
 export const CACHE_DIRECTORY = 'cache';
 export const EXPORTS_DIRECTORY = `${CACHE_DIRECTORY}/exports`;
 

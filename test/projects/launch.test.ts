@@ -113,6 +113,18 @@ describe('a database that cannot be used', () => {
     expect((await relaunch(harness)).getPrompt().title).toBe('The project list was lost');
   });
 
+  test("is retained from the platform's copy when the system has deleted it", async () => {
+    const harness = await startWithSong();
+    writeFile(harness, 'documents/database-copy/watermelon.db');
+    fs.rmSync(getDatabasePath(harness));
+
+    await relaunch(harness);
+
+    const directory = harness.resolvePath('documents/lost-databases');
+    const [timestamp] = fs.readdirSync(directory);
+    expect(fs.readdirSync(path.join(directory, timestamp))).toEqual(['watermelon.db']);
+  });
+
   test('costs no audio when the system has deleted it', async () => {
     const harness = await startWithSong();
     fs.rmSync(getDatabasePath(harness));

@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { ExportKind } from '../../export/exportPlan';
 import { emptyDirectory } from '../../storage/files';
-import { openDatabase } from '../../storage/openDatabase';
+import { openDatabase, retainDatabaseCopy } from '../../storage/openDatabase';
 import { CACHE_DIRECTORY } from '../../storage/paths';
 import { retainExistingDirectories } from '../../storage/projectFiles';
 import { createRepository } from '../../storage/repository';
@@ -54,6 +54,7 @@ async function connectLibrary(core: SessionCore, parts: LibraryParts): Promise<L
   const settings = await repository.loadSettings();
   const projects = await repository.listProjects();
   if (!settings && (await retainExistingDirectories(fileSystem)) > 0) {
+    await retainDatabaseCopy(fileSystem).catch(logError);
     void core.prompts.showMessage(DATABASE_LOST_TEXT);
   }
 
