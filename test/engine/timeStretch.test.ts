@@ -12,6 +12,7 @@ import {
   createNoise,
   createSignal,
   createSine,
+  findAttackFrames,
   getMaxDifference,
   getMaxStep,
   getPeak,
@@ -56,6 +57,15 @@ describe.each([60, 100, 127.1, 240])('from 120 to %d BPM', (toBpm) => {
   });
 });
 
+test('scales the time of an attack that follows a faint start at frame 0', async () => {
+  const getLevel = (frame) => (frame < 240 ? 0.02 : Math.exp((240 - frame) / 500));
+  const hit = createNoise(1, 24_000).map((sample, frame) => sample * getLevel(frame));
+
+  const [loop] = await stretch([hit], 60);
+
+  expect(Math.abs(findAttackFrames(loop, 0.1)[0] - 480)).toBeLessThan(48);
+});
+
 test('keeps the ratio and polarity between the channels', async () => {
   const left = addHits(createNoise(1, 192_000, 0.05));
 
@@ -72,7 +82,7 @@ test('keeps a tone in its own channel', async () => {
   expect(getToneAmplitude(right, 440)).toBeLessThan(1e-4);
 });
 
-test('moves a change of pitch that has no attack to its scaled time', async () => {
+test('scales the time of a pitch glide that has no attack', async () => {
   const glide = (frame) => 300 * frame + (100 * frame ** 2) / 192_000;
   const rise = createSignal(
     192_000,
