@@ -86,7 +86,7 @@ export function createArtwork(kit: CanvasKit): Artwork {
   }
 
   /** Android shows a circle of 61% of an adaptive icon's width whatever the launcher's mask. */
-  function enterSafeZone(canvas: Canvas): void {
+  function transformToSafeZone(canvas: Canvas): void {
     canvas.translate(CENTER, CENTER);
     canvas.scale(0.72, 0.72);
   }
@@ -104,13 +104,13 @@ export function createArtwork(kit: CanvasKit): Artwork {
       canvas.drawPaint(createWoodPaint(4000));
     },
     drawDial(canvas) {
-      enterSafeZone(canvas);
+      transformToSafeZone(canvas);
       canvas.drawCircle(0, 0, 62.4, createPaint('#1c0f06'));
       canvas.drawCircle(0, 0, 61, createGradient(-61, 61, ['#f7f3e8', '#dfd8c8']));
       drawLoop(canvas);
     },
     drawSymbol(canvas) {
-      enterSafeZone(canvas);
+      transformToSafeZone(canvas);
       drawWaveform(
         canvas,
         TRACK_COLORS.map(() => '#ffffff'),

@@ -13,7 +13,7 @@ import type { Scenario } from './scenario';
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 
 /** Lets springs and fades come to rest. */
-const SETTLE_MS = 700;
+const ANIMATION_END_DELAY_MS = 700;
 
 async function runScenario(browser: Browser, url: string, name: string, phone: Phone) {
   const scenario: Scenario = (await import(path.join(SCENARIO_DIRECTORY, name))).default;
@@ -22,7 +22,7 @@ async function runScenario(browser: Browser, url: string, name: string, phone: P
   try {
     await scenario(page, async (stateName) => {
       const filePath = path.join(directory, `${stateName}.png`);
-      await page.waitForTimeout(SETTLE_MS);
+      await page.waitForTimeout(ANIMATION_END_DELAY_MS);
       await page.screenshot({ path: filePath });
       console.log(path.relative(PROJECT_DIRECTORY, filePath));
     });

@@ -21,24 +21,25 @@ export function resolveAppPath(directories: DataDirectories, appPath: string): s
 
 /** Every call has completed when it returns, so tests need not wait for the thread pool. */
 export function createNodeFileSystem(directories: DataDirectories): FileSystem {
-  const resolve = (appPath: string): string => resolveAppPath(directories, appPath);
+  const resolvePath = (appPath: string): string => resolveAppPath(directories, appPath);
 
   return {
     async createDirectory(appPath) {
-      fs.mkdirSync(resolve(appPath), { recursive: true });
+      fs.mkdirSync(resolvePath(appPath), { recursive: true });
     },
     async listDirectory(appPath) {
-      if (!fs.statSync(resolve(appPath), { throwIfNoEntry: false })) return [];
-      const entries = fs.readdirSync(resolve(appPath), { withFileTypes: true });
+      if (!fs.statSync(resolvePath(appPath), { throwIfNoEntry: false })) return [];
+      const entries = fs.readdirSync(resolvePath(appPath), { withFileTypes: true });
       return entries.map((entry) => ({ name: entry.name, isDirectory: entry.isDirectory() }));
     },
     getFileSize: async (appPath) =>
-      fs.statSync(resolve(appPath), { throwIfNoEntry: false })?.size ?? null,
+      fs.statSync(resolvePath(appPath), { throwIfNoEntry: false })?.size ?? null,
     copyFile: async (sourcePath, destinationPath) =>
-      fs.copyFileSync(resolve(sourcePath), resolve(destinationPath)),
-    deletePath: async (appPath) => fs.rmSync(resolve(appPath), { recursive: true, force: true }),
+      fs.copyFileSync(resolvePath(sourcePath), resolvePath(destinationPath)),
+    deletePath: async (appPath) =>
+      fs.rmSync(resolvePath(appPath), { recursive: true, force: true }),
     async openReader(appPath) {
-      const descriptor = fs.openSync(resolve(appPath), 'r');
+      const descriptor = fs.openSync(resolvePath(appPath), 'r');
       return {
         async readBytes(offset, byteCount) {
           const bytes = new Uint8Array(byteCount);
@@ -48,7 +49,7 @@ export function createNodeFileSystem(directories: DataDirectories): FileSystem {
       };
     },
     async openWriter(appPath) {
-      const descriptor = fs.openSync(resolve(appPath), 'w');
+      const descriptor = fs.openSync(resolvePath(appPath), 'w');
       return {
         appendBytes: async (bytes) => fs.appendFileSync(descriptor, bytes),
         close: async () => fs.closeSync(descriptor),

@@ -70,7 +70,7 @@ describe('transport strip', () => {
   test('shows the bar and beat that are heard', async () => {
     const app = await renderApp();
 
-    await app.press('Play');
+    await app.pressControl('Play');
     await app.processFrames(6.5 * BEAT_FRAMES);
 
     expect(screen.getByText('2:3')).toBeOnTheScreen();
@@ -79,7 +79,7 @@ describe('transport strip', () => {
   test('counts in before a take that starts the transport', async () => {
     const app = await renderApp();
 
-    await app.press(/^Loop 1, empty/);
+    await app.pressControl(/^Loop 1, empty/);
     await app.processFrames(BEAT_FRAMES);
 
     expect(screen.getByText('COUNT-IN')).toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe('prompt panel', () => {
     const app = await renderApp();
     let answer;
     act(() => {
-      answer = app.session.prompts.askText({ title: 'Rename', field, submitLabel: 'DONE' });
+      answer = app.session.prompts.requestText({ title: 'Rename', field, submitLabel: 'DONE' });
     });
     return { app, answer };
   }
@@ -106,7 +106,7 @@ describe('prompt panel', () => {
   test('leaves the transport usable', async () => {
     const { app } = await renderNamePrompt();
 
-    await app.press('Play');
+    await app.pressControl('Play');
     await app.processFrames(1000);
 
     expect(getButton('Stop')).toBeOnTheScreen();
@@ -123,7 +123,7 @@ describe('prompt panel', () => {
   test('shows the error of an invalid field instead of submitting', async () => {
     const { app } = await renderNamePrompt();
 
-    await app.press('DONE');
+    await app.pressControl('DONE');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Type a name');
   });
@@ -133,8 +133,8 @@ describe('prompt panel', () => {
     fireEvent.changeText(screen.getByLabelText('Name'), 'Waltz');
 
     act(() => void app.session.prompts.showMessage({ title: 'Storage is low' }));
-    await app.press('OK');
-    await app.press('DONE');
+    await app.pressControl('OK');
+    await app.pressControl('DONE');
 
     expect(await answer).toBe('Waltz');
   });

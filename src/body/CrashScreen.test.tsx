@@ -11,7 +11,7 @@ async function renderCrashedApp() {
   const app = await renderApp();
   act(() => app.session.tempo.commitBpm(96));
   act(() => void app.session.prompts.showMessage({ title: 'Test', content: <FailingContent /> }));
-  await app.settle();
+  await app.waitUntilIdle();
   return app;
 }
 
@@ -20,7 +20,7 @@ afterEach(() => jest.restoreAllMocks());
 test('TRY AGAIN returns to the project as it was', async () => {
   const app = await renderCrashedApp();
 
-  await app.press('TRY AGAIN');
+  await app.pressControl('TRY AGAIN');
 
   expect(screen.getByLabelText(/^96.0 BPM/)).toBeOnTheScreen();
 });
@@ -28,9 +28,9 @@ test('TRY AGAIN returns to the project as it was', async () => {
 test('START A NEW PROJECT keeps the previous project in the list', async () => {
   const app = await renderCrashedApp();
 
-  await app.press('START A NEW PROJECT');
-  await app.settleUntil(() => app.getProject().bpm === 120);
-  await app.settle();
+  await app.pressControl('START A NEW PROJECT');
+  await app.waitUntil(() => app.getProject().bpm === 120);
+  await app.waitUntilIdle();
 
   expect(getButton('Play')).toBeOnTheScreen();
   expect(app.session.library.getState().projects).toMatchObject([{ bpm: 96 }]);

@@ -8,10 +8,10 @@ import {
 import type { Session } from '../session/createSession';
 import type { Prompts } from '../session/prompts';
 
-async function askForValue(prompts: Prompts, request: ValueRequest): Promise<void> {
+async function promptForValue(prompts: Prompts, request: ValueRequest): Promise<void> {
   const { label, value, parameter } = request;
   const { min, max } = parameter.range;
-  const text = await prompts.askText({
+  const text = await prompts.requestText({
     title: label,
     message: `${formatValueWithUnit(parameter, min)} to ${formatValueWithUnit(parameter, max)}`,
     submitLabel: 'SET',
@@ -28,7 +28,7 @@ async function askForValue(prompts: Prompts, request: ValueRequest): Promise<voi
 
 export function createControlHost({ prompts, services, playHaptic }: Session): ControlHost {
   return {
-    requestValue: (request) => void askForValue(prompts, request).catch(services.logError),
+    requestValue: (request) => void promptForValue(prompts, request).catch(services.logError),
     showDisabledReason: (reason) => services.showToast(reason, 'notice'),
     playHapticTick: () => playHaptic('tick'),
   };

@@ -25,7 +25,7 @@ async function openEditedClickFace() {
   const app = await renderApp();
   act(() => app.session.navigation.goToFace('click'));
   await app.advanceTime(1000);
-  await app.press('Snare step 1, off');
+  await app.pressControl('Snare step 1, off');
   return app;
 }
 
@@ -42,7 +42,7 @@ test.each(['perform', 'sampler', 'click', 'inputOutput', 'master'])(
     });
     act(() => app.session.navigation.goToFace(faceId));
     await app.advanceTime(1000);
-    await app.press('Play');
+    await app.pressControl('Play');
     await app.processFrames(AUDIO_FRAMES_PER_DISPLAY_FRAME);
     onRender.mockClear();
 

@@ -24,8 +24,8 @@ test('TRY AGAIN opens the instrument once the database opens', async () => {
   const { app, database } = await renderAppWithLockedDatabase();
   database.isLocked = false;
 
-  await app.press('TRY AGAIN');
-  await app.settle();
+  await app.pressControl('TRY AGAIN');
+  await app.waitUntilIdle();
 
   expect(getButton('Play')).toBeOnTheScreen();
 });

@@ -59,11 +59,14 @@ export function Touchable(props: TouchableProps): ReactElement {
   const pressAmount = useSharedValue(0);
 
   const getHandlers = useStableCallback((): PressHandlers => {
-    function release(): void {
+    function animateRelease(): void {
       pressAmount.set(withTiming(0, { duration: RELEASE_DURATION_MS }));
     }
     if (disabledReason) {
-      return { onPressIn: () => host.showDisabledReason(disabledReason), onPressOut: release };
+      return {
+        onPressIn: () => host.showDisabledReason(disabledReason),
+        onPressOut: animateRelease,
+      };
     }
     return {
       onPress,
@@ -75,7 +78,7 @@ export function Touchable(props: TouchableProps): ReactElement {
       },
       onPressOut() {
         onPressOut?.();
-        release();
+        animateRelease();
       },
     };
   });
@@ -88,7 +91,7 @@ export function Touchable(props: TouchableProps): ReactElement {
     [tracker, top, right, bottom, left, label],
   );
 
-  function activate(): void {
+  function activateControl(): void {
     if (onActivate && !disabledReason) return onActivate();
     const handlers = getHandlers();
     handlers.onPressIn?.();
@@ -97,7 +100,7 @@ export function Touchable(props: TouchableProps): ReactElement {
   }
 
   return (
-    <TouchableView {...rest} gesture={gesture} onPress={activate}>
+    <TouchableView {...rest} gesture={gesture} onPress={activateControl}>
       <PressAmountContext value={pressAmount}>{children}</PressAmountContext>
     </TouchableView>
   );

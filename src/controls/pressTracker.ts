@@ -31,13 +31,13 @@ export function createPressTracker(getHandlers: () => PressHandlers): PressTrack
   let isPressPending = false;
   let holdTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function abandonPress(): void {
+  function cancelPendingPress(): void {
     isPressPending = false;
     clearTimeout(holdTimer);
   }
 
   function emitLongPress(): void {
-    abandonPress();
+    cancelPendingPress();
     getHandlers().onLongPress?.();
   }
 
@@ -54,7 +54,7 @@ export function createPressTracker(getHandlers: () => PressHandlers): PressTrack
 
   function endPress(isCompleted: boolean): void {
     const { onPress, onPressOut } = getHandlers();
-    abandonPress();
+    cancelPendingPress();
     startPointsById.clear();
     onPressOut?.();
     if (isCompleted) onPress?.();
@@ -74,7 +74,7 @@ export function createPressTracker(getHandlers: () => PressHandlers): PressTrack
         const start = startPointsById.get(id);
         if (start === undefined) continue;
         const distance = Math.hypot(absoluteX - start.absoluteX, absoluteY - start.absoluteY);
-        if (distance > MAX_PRESS_DISTANCE) abandonPress();
+        if (distance > MAX_PRESS_DISTANCE) cancelPendingPress();
       }
     },
     removeTouches(touches) {

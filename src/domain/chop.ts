@@ -39,13 +39,13 @@ export function getChopTargets(
   bankIndex: number,
   sliceCount: number,
 ): number[] {
-  const ownIndexes = getSourcePadIndexes(project, padIndex, bankIndex);
+  const sourcePadIndexes = getSourcePadIndexes(project, padIndex, bankIndex);
   const emptyIndexes = getBankPadIndexes(bankIndex).filter(
     (index) => project.pads[index].sourceId === null,
   );
-  const firstIndex = ownIndexes[0] ?? 0;
+  const firstIndex = sourcePadIndexes[0] ?? 0;
   return [
-    ...ownIndexes,
+    ...sourcePadIndexes,
     ...emptyIndexes.filter((index) => index >= firstIndex),
     ...emptyIndexes.filter((index) => index < firstIndex).reverse(),
   ]
@@ -69,10 +69,10 @@ export function chopSource(
   if (sourceId === null || targets.length === 0) return project;
 
   const pads = project.pads.map((pad, index): Pad => {
-    const isOwnPad = pad.sourceId === sourceId && getBankIndex(index) === bankIndex;
-    if (!targets.includes(index)) return isOwnPad ? createEmptyPad(index) : pad;
+    const isSourcePad = pad.sourceId === sourceId && getBankIndex(index) === bankIndex;
+    if (!targets.includes(index)) return isSourcePad ? createEmptyPad(index) : pad;
     const region = regions[targets.indexOf(index)];
-    return { ...pad, ...region, sourceId, settings: isOwnPad ? pad.settings : settings };
+    return { ...pad, ...region, sourceId, settings: isSourcePad ? pad.settings : settings };
   });
   return updateSource({ ...project, pads }, sourceId, { markers });
 }

@@ -93,12 +93,12 @@ export function fitTempo(project: Project, baseLoop: Loop, fit: TempoFit): Proje
     const periodTicks = mapDuration(loop.periodTicks, loop.bpm);
     return { ...track, loop: relabelLoop(loop, fit.bpm, anchorTick, periodTicks) };
   });
-  const followsBaseLoop = pattern?.lengthTicks === baseLoop.periodTicks;
+  const hasBaseLoopLength = pattern?.lengthTicks === baseLoop.periodTicks;
   return {
     ...project,
     bpm: fit.bpm,
     tracks,
-    pattern: followsBaseLoop
+    pattern: hasBaseLoopLength
       ? scalePattern(pattern, mapPosition(pattern.startTick, baseLoop.bpm), fittedTicks)
       : pattern,
   };

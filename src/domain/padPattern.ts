@@ -14,8 +14,8 @@ export function quantizeHitTick(project: Project, tick: number): number {
   const { quantize, timeSignature, subdivision, originTick } = project;
   if (quantize === 'free') return tick;
 
-  const followsClick = subdivision === 'triplet' || subdivision === 'swing';
-  const stepTicks = getStepTicks(timeSignature, followsClick ? subdivision : 'sixteenth');
+  const usesClickGrid = subdivision === 'triplet' || subdivision === 'swing';
+  const stepTicks = getStepTicks(timeSignature, usesClickGrid ? subdivision : 'sixteenth');
   const { ticksPerBar } = getMeter(timeSignature);
   const barStartTick = getBarStartTick(tick, originTick, ticksPerBar);
   return [...stepTicks, ticksPerBar]

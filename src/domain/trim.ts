@@ -133,11 +133,11 @@ function updateLoop(project: Project, trackIndex: number, loop: Loop): Project {
 
 /** Whether `loop` has nothing to stay in phase with: no grid, no other loop and no pattern. */
 function isPhaseArbitrary(project: Project, loop: Loop): boolean {
-  const followsGrid = [loop.lengthTicks, loop.periodTicks].some((ticks) =>
+  const isOnGrid = [loop.lengthTicks, loop.periodTicks].some((ticks) =>
     isWholeBeats(project, ticks),
   );
   const hasOtherLoop = project.tracks.some((track) => track.loop && track.loop !== loop);
-  return !followsGrid && !hasOtherLoop && !project.pattern;
+  return !isOnGrid && !hasOtherLoop && !project.pattern;
 }
 
 /** Moves the take along the timeline by at most half a period, so that it plays `position`. */

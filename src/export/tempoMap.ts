@@ -17,7 +17,7 @@ export function formatTempoMapText(plan: ExportPlan, gainDb: number): string {
   const { name, bpm, timeSignature, tracks } = plan.project;
   const barCount = convertSecondsToTicks(plan.seconds, bpm) / getMeter(timeSignature).ticksPerBar;
   const gainReason = gainDb < 0 ? ' (all stems were lowered so that none clips)' : '';
-  const keptTempoLines = tracks.flatMap(({ loop }, trackIndex) =>
+  const unstretchedLoopLines = tracks.flatMap(({ loop }, trackIndex) =>
     loop && loop.bpm !== bpm
       ? [`Loop ${trackIndex + 1}: kept at ${loop.bpm} BPM, so it does not follow the grid`]
       : [],
@@ -30,7 +30,7 @@ export function formatTempoMapText(plan: ExportPlan, gainDb: number): string {
     `Length: ${formatDecimal(barCount, 3)} bars, ${plan.seconds.toFixed(3)} s, ${plan.frameCount} samples`,
     `Format: ${plan.sampleRate} Hz, 24-bit, stereo`,
     `Gain: ${gainDb.toFixed(2)} dB${gainReason}`,
-    ...keptTempoLines,
+    ...unstretchedLoopLines,
   ];
   return `${lines.join('\n')}\n`;
 }

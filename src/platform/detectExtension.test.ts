@@ -5,7 +5,7 @@ import path from 'node:path';
 import { createTemporaryDirectory } from '../../test/support/cleanup';
 import { detectExtension } from './detectExtension';
 
-const detect = (bytes) =>
+const detectBufferExtension = (bytes) =>
   detectExtension((offset, byteCount) => bytes.subarray(offset, offset + byteCount));
 
 function encodeTone(ffmpegOptions) {
@@ -28,12 +28,12 @@ test.each([
   ['.wav', '-f wav -c:a adpcm_ms'],
   ['.aifc', '-f aiff -c:a adpcm_ima_qt'],
 ])('detects %s in the output of ffmpeg %s', (expectedExtension, ffmpegOptions) => {
-  expect(detect(encodeTone(ffmpegOptions))).toBe(expectedExtension);
+  expect(detectBufferExtension(encodeTone(ffmpegOptions))).toBe(expectedExtension);
 });
 
 test.each([
   ['an empty file', ''],
   ['text', 'This is not audio.'],
 ])('gives %s no extension', (_name, text) => {
-  expect(detect(Buffer.from(text))).toBe('');
+  expect(detectBufferExtension(Buffer.from(text))).toBe('');
 });

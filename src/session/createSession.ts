@@ -53,7 +53,7 @@ export function createSession(services: Services) {
       await device.startDevice();
       await library.openLastProject();
       await takes.refreshFreeStorage();
-      tutorial.offerTutorial();
+      tutorial.showWelcomeUnlessDone();
     },
     close(): void {
       closeController.abort();

@@ -3,18 +3,18 @@ import { createPrompts } from './prompts';
 const getVisiblePrompt = (prompts) => prompts.getState().prompts.at(-1);
 const QUESTION = { title: 'Clear?', choices: [{ label: 'CLEAR', value: 'clear' }] };
 
-test('askChoice resolves with the value of the pressed choice', async () => {
+test('requestChoice resolves with the value of the pressed choice', async () => {
   const prompts = createPrompts();
-  const answer = prompts.askChoice(QUESTION);
+  const answer = prompts.requestChoice(QUESTION);
 
   getVisiblePrompt(prompts).actions[0].onPress('');
 
   expect(await answer).toBe('clear');
 });
 
-test('askChoice resolves with null when dismissed', async () => {
+test('requestChoice resolves with null when dismissed', async () => {
   const prompts = createPrompts();
-  const answer = prompts.askChoice(QUESTION);
+  const answer = prompts.requestChoice(QUESTION);
 
   getVisiblePrompt(prompts).dismissAction.onPress();
 
@@ -23,7 +23,7 @@ test('askChoice resolves with null when dismissed', async () => {
 
 test('closing a prompt reveals the one that it covered', () => {
   const prompts = createPrompts();
-  void prompts.askChoice(QUESTION);
+  void prompts.requestChoice(QUESTION);
   void prompts.showMessage({ title: 'Saving failed' });
 
   getVisiblePrompt(prompts).dismissAction.onPress();

@@ -53,11 +53,13 @@ export type PromptState = { prompts: readonly (Prompt & { id: number })[] };
 export type Prompts = StoreApi<PromptState> & {
   showPrompt(prompt: Prompt): PromptHandle;
   /** Resolves with null when dismissed. */
-  askChoice<Value>(
+  requestChoice<Value>(
     prompt: PromptText & { choices: Choice<Value>[]; dismissLabel?: string },
   ): Promise<Value | null>;
   /** Resolves with null when dismissed. */
-  askText(prompt: PromptText & { field: PromptField; submitLabel: string }): Promise<string | null>;
+  requestText(
+    prompt: PromptText & { field: PromptField; submitLabel: string },
+  ): Promise<string | null>;
   showMessage(prompt: PromptText): Promise<void>;
   /** Shows a progress bar until `task` settles. CANCEL and `controller` abort the task's signal. */
   runWithProgress<Result>(
@@ -86,20 +88,20 @@ export function createPrompts(): Prompts {
     };
   }
 
-  function askQuestion<Value>(
+  function requestAnswer<Value>(
     prompt: Omit<Prompt, 'actions'>,
     dismissLabel: string,
-    createActions: (answer: (value: Value) => void) => PromptAction[],
+    createActions: (resolveAndClose: (value: Value) => void) => PromptAction[],
   ): Promise<Value | null> {
     return new Promise((resolve) => {
-      const answer = (value: Value | null): void => {
+      const resolveAndClose = (value: Value | null): void => {
         handle.close();
         resolve(value);
       };
       const handle = showPrompt({
         ...prompt,
-        actions: createActions(answer),
-        dismissAction: { label: dismissLabel, onPress: () => answer(null) },
+        actions: createActions(resolveAndClose),
+        dismissAction: { label: dismissLabel, onPress: () => resolveAndClose(null) },
       });
     });
   }
@@ -107,16 +109,19 @@ export function createPrompts(): Prompts {
   return {
     ...store,
     showPrompt,
-    askChoice: ({ choices, dismissLabel = 'CANCEL', ...prompt }) =>
-      askQuestion(prompt, dismissLabel, (answer) =>
-        choices.map(({ value, ...action }) => ({ ...action, onPress: () => answer(value) })),
+    requestChoice: ({ choices, dismissLabel = 'CANCEL', ...prompt }) =>
+      requestAnswer(prompt, dismissLabel, (resolveAndClose) =>
+        choices.map(({ value, ...action }) => ({
+          ...action,
+          onPress: () => resolveAndClose(value),
+        })),
       ),
-    askText: ({ submitLabel, ...prompt }) =>
-      askQuestion<string>(prompt, 'CANCEL', (answer) => [
-        { label: submitLabel, isPrimary: true, onPress: answer },
+    requestText: ({ submitLabel, ...prompt }) =>
+      requestAnswer<string>(prompt, 'CANCEL', (resolveAndClose) => [
+        { label: submitLabel, isPrimary: true, onPress: resolveAndClose },
       ]),
     async showMessage(prompt) {
-      await askQuestion(prompt, 'OK', () => []);
+      await requestAnswer(prompt, 'OK', () => []);
     },
     async runWithProgress(prompt, task, controller = new AbortController()) {
       const handle = showPrompt({

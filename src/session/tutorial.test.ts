@@ -1,6 +1,11 @@
 import fs from 'node:fs';
 
-import { addLoop, answerOperation, getProjectNames, relaunch } from '../../test/support/projects';
+import {
+  addLoop,
+  answerOperation,
+  getProjectNames,
+  relaunchSession,
+} from '../../test/support/projects';
 import { startSessionHarness } from '../../test/support/sessionHarness';
 import { clearLoop } from '../domain/loop';
 import { getProjectDirectory } from '../storage/paths';
@@ -18,7 +23,7 @@ test('the tutorial is offered at the first launch only', async () => {
   expect(harness.session.tutorial.getState().stage).toBe('welcome');
   await finishTutorial(harness);
 
-  const relaunched = await relaunch(harness);
+  const relaunched = await relaunchSession(harness);
 
   expect(relaunched.session.tutorial.getState().stage).toBe('closed');
 });
@@ -72,7 +77,7 @@ test('opening another project ends the tutorial', async () => {
   await startPractice(harness);
 
   await harness.finishTask(harness.session.library.openNewProject());
-  await harness.settle();
+  await harness.waitUntilIdle();
 
   expect(harness.session.tutorial.getState().stage).toBe('closed');
   expect(getProjectNames(harness)).toEqual([]);
@@ -95,7 +100,7 @@ test('a replay retains the undo history and the audio that only it references', 
   await finishTutorial(harness);
 
   harness.session.history.undo();
-  await harness.settle();
+  await harness.waitUntilIdle();
 
   expect(harness.session.audioCache.getState()).toEqual({ loop0: 'ready' });
 });
@@ -127,8 +132,8 @@ test('a first tutorial that a relaunch interrupts still ends with a new empty pr
   const harness = await startSessionHarness();
   await startPractice(harness);
   harness.system.setState({ isForeground: false });
-  await harness.settle();
-  const relaunched = await relaunch(harness);
+  await harness.waitUntilIdle();
+  const relaunched = await relaunchSession(harness);
 
   await finishTutorial(relaunched);
 

@@ -27,7 +27,7 @@ export type TutorialState = { stage: 'closed' | 'welcome' | 'steps'; stepIndex: 
 /** The steps run in a practice project, so that nothing the player tries changes their own. */
 export type Tutorial = StoreApi<TutorialState> & {
   /** At launch: shows the welcome unless the tutorial has been finished or skipped before. */
-  offerTutorial(): void;
+  showWelcomeUnlessDone(): void;
   showWelcome(): void;
   startSteps(): Promise<void>;
   /** An index past the last step finishes the tutorial. */
@@ -59,7 +59,7 @@ export function createTutorial(core: SessionCore, parts: TutorialParts): Tutoria
   }
 
   /** Resolves with false when the open project cannot be saved and the player stays in it. */
-  async function enterPractice(): Promise<boolean> {
+  async function openPracticeProject(): Promise<boolean> {
     // A running take adds an undo step as it finishes.
     await takes.finishAllTakes();
     const { project, ...history } = projectStore.getState();
@@ -72,11 +72,11 @@ export function createTutorial(core: SessionCore, parts: TutorialParts): Tutoria
 
   async function startSteps(): Promise<void> {
     store.setState({ stage: 'closed' });
-    if (getPracticeId() !== null || (await enterPractice())) goToStep(0);
+    if (getPracticeId() !== null || (await openPracticeProject())) goToStep(0);
   }
 
   /** A practice project that the player has renamed is theirs, and stays. */
-  async function leavePractice(practiceId: string): Promise<void> {
+  async function closePracticeProject(practiceId: string): Promise<void> {
     const openProject = projectStore.getProject();
     const isOpen = openProject.id === practiceId;
     const name = isOpen ? openProject.name : findListedProject(practiceId)?.name;
@@ -94,10 +94,10 @@ export function createTutorial(core: SessionCore, parts: TutorialParts): Tutoria
     settings.setState({ tutorialDone: true });
     autosave.requestSave();
     navigation.goToFace('perform');
-    if (practiceId !== null) await leavePractice(practiceId);
+    if (practiceId !== null) await closePracticeProject(practiceId);
   }
 
-  function offerTutorial(): void {
+  function showWelcomeUnlessDone(): void {
     if (settings.getState().tutorialDone) return;
     const { id, name } = projectStore.getProject();
     // The app was closed during the steps.
@@ -119,7 +119,7 @@ export function createTutorial(core: SessionCore, parts: TutorialParts): Tutoria
 
   return {
     ...store,
-    offerTutorial,
+    showWelcomeUnlessDone,
     showWelcome,
     startSteps,
     goToStep,

@@ -89,7 +89,7 @@ export async function retainExistingDirectories(fileSystem: FileSystem): Promise
  * Removes what an interrupted copy, restore or deletion left behind, and new projects that were
  * never changed. No other project may be in the course of creation.
  */
-export async function removeAbandonedProjects(
+export async function removeOrphanedProjects(
   fileSystem: FileSystem,
   repository: Repository,
   openProjectId: string,

@@ -7,14 +7,14 @@ const BAR_FRAMES = 96_000;
 
 async function startTutorial(options = {}) {
   const app = await renderApp({ showsTutorial: true, ...options });
-  await app.press('SHOW ME AROUND');
+  await app.pressControl('SHOW ME AROUND');
   return app;
 }
 
 test('the first launch offers the tutorial, and skipping it shows the instrument', async () => {
   const app = await renderApp({ showsTutorial: true });
 
-  await app.press('Skip tutorial');
+  await app.pressControl('Skip tutorial');
 
   expect(screen.queryByRole('button', { name: 'Skip tutorial' })).toBeNull();
   expect(screen.getByRole('button', { name: 'Loop 1, empty' })).toBeTruthy();
@@ -22,11 +22,11 @@ test('the first launch offers the tutorial, and skipping it shows the instrument
 
 test('the loop step follows a recording made with the real pad', async () => {
   const app = await startTutorial({ input: createSineSource(440) });
-  await app.press('NEXT');
+  await app.pressControl('NEXT');
 
-  await app.press('Loop 1, empty');
+  await app.pressControl('Loop 1, empty');
   await app.processFrames(1.5 * BAR_FRAMES);
-  await app.press('Loop 1, recording');
+  await app.pressControl('Loop 1, recording');
   await app.processFrames(BAR_FRAMES);
 
   expect(screen.getByRole('heading', { name: 'You made a loop' })).toBeTruthy();
@@ -37,10 +37,10 @@ test('every step can be passed with NEXT while the microphone is denied', async 
   const visitedFaceIds = new Set();
 
   while (screen.queryByRole('button', { name: 'NEXT' })) {
-    await app.press('NEXT');
+    await app.pressControl('NEXT');
     visitedFaceIds.add(app.session.navigation.getState().faceId);
   }
-  await app.press('START PLAYING');
+  await app.pressControl('START PLAYING');
 
   expect(visitedFaceIds.size).toBe(6);
   expect(app.session.tutorial.getState().stage).toBe('closed');

@@ -6,11 +6,11 @@ import { BAR_FRAMES, BAR_TICKS } from '../support/loopProjects';
 /** Plays from frame 0, arms track 1 in bar 1 and taps it again in bar 3, both mid-bar. */
 async function recordFromMidBar() {
   const app = await renderLooperApp();
-  await app.press('Play');
+  await app.pressControl('Play');
   await playUntil(app, 0.4 * BAR_FRAMES);
-  await app.press('Loop 1, empty');
+  await app.pressControl('Loop 1, empty');
   await playUntil(app, 2.7 * BAR_FRAMES);
-  await app.press('Loop 1, recording');
+  await app.pressControl('Loop 1, recording');
   await playUntil(app, 6 * BAR_FRAMES);
   return app;
 }
@@ -18,10 +18,10 @@ async function recordFromMidBar() {
 describe('Bar-quantized start', () => {
   test('a track armed mid-bar waits for the next downbeat', async () => {
     const app = await renderLooperApp();
-    await app.press('Play');
+    await app.pressControl('Play');
     await app.processFrames(0.5 * BAR_FRAMES);
 
-    await app.press('Loop 1, empty');
+    await app.pressControl('Loop 1, empty');
     await app.processFrames(0.5 * BAR_FRAMES - 1);
     expect(getButton('Loop 1, armed')).toBeOnTheScreen();
 

@@ -15,9 +15,9 @@ async function openClickFace() {
 /** Plays from 1:1 and returns the output's peak during step 3. */
 async function measureThirdStep(app) {
   const startFrame = app.soundCard.getFrame();
-  await app.press('Play');
+  await app.pressControl('Play');
   await app.processFrames(4 * STEP_FRAMES);
-  await app.press('Stop');
+  await app.pressControl('Stop');
   await app.processFrames(STEP_FRAMES);
   const stepFrame = startFrame + 2 * STEP_FRAMES;
   return getPeak(app.soundCard.getOutput(stepFrame, stepFrame + STEP_FRAMES));
@@ -27,9 +27,9 @@ describe('Step cycling', () => {
   test('three taps take a kick step through on, accent and off', async () => {
     const app = await openClickFace();
 
-    await app.press('Kick step 3, off');
-    await app.press('Kick step 3, on');
-    await app.press('Kick step 3, accent');
+    await app.pressControl('Kick step 3, off');
+    await app.pressControl('Kick step 3, on');
+    await app.pressControl('Kick step 3, accent');
 
     expect(getButton('Kick step 3, off')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Kick step \d, (on|accent)$/ })).toBeNull();
@@ -37,16 +37,16 @@ describe('Step cycling', () => {
 
   test('an accent plays louder than a plain hit, and an off step is silent', async () => {
     const app = await openClickFace();
-    await app.press('Hat step 2, on');
-    await app.press('Hat step 2, accent');
-    await app.press('Hat step 3, on');
-    await app.press('Hat step 3, accent');
+    await app.pressControl('Hat step 2, on');
+    await app.pressControl('Hat step 2, accent');
+    await app.pressControl('Hat step 3, on');
+    await app.pressControl('Hat step 3, accent');
 
-    await app.press('Kick step 3, off');
+    await app.pressControl('Kick step 3, off');
     const onPeak = await measureThirdStep(app);
-    await app.press('Kick step 3, on');
+    await app.pressControl('Kick step 3, on');
     const accentPeak = await measureThirdStep(app);
-    await app.press('Kick step 3, accent');
+    await app.pressControl('Kick step 3, accent');
     const offPeak = await measureThirdStep(app);
 
     expect(onPeak).toBeGreaterThan(0.05);

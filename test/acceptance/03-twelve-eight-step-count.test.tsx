@@ -9,8 +9,8 @@ async function selectTwelveEight() {
   const app = await renderApp();
   await app.turnToFace('Sampler');
   await app.turnToFace('Click');
-  await app.press('12/8', 'radio');
-  await app.press('1/8', 'radio');
+  await app.pressControl('12/8', 'radio');
+  await app.pressControl('1/8', 'radio');
   return app;
 }
 
@@ -27,10 +27,10 @@ describe('12/8 step count', () => {
 
   test('the bar lasts 12 steps', async () => {
     const app = await selectTwelveEight();
-    await app.press('Hat step 11, off');
+    await app.pressControl('Hat step 11, off');
     const startFrame = app.soundCard.getFrame();
 
-    await app.press('Play');
+    await app.pressControl('Play');
     await app.processFrames(14 * STEP_FRAMES);
 
     const output = app.soundCard.getOutput(startFrame, startFrame + 13 * STEP_FRAMES);

@@ -8,8 +8,8 @@ const createMarker = (frameCount) => createSignal(frameCount, (frame) => (frame 
 /** Plays a one-bar loop and holds its end bracket, with snap set to beat. */
 async function grabEndBracket(createSamples = createMarker) {
   const app = await renderLoopAdjust({ createChannels: (count) => [createSamples(count)] });
-  await app.press('BEAT', 'radio');
-  await app.press('Play');
+  await app.pressControl('BEAT', 'radio');
+  await app.pressControl('Play');
   await app.processFrames(5000);
   return { app, drag: grabBracket('Loop end'), beatWidth: getBracketX('Loop end') / 4 };
 }

@@ -12,7 +12,7 @@ describe('Grid chop', () => {
     const sound = createToneSequence(SLICE_FRAMES);
     await app.importSamples(sound);
 
-    await app.press('CHOP');
+    await app.pressControl('CHOP');
 
     for (let slot = 0; slot < 8; slot++) {
       const output = await app.playPad(`A${slot + 1}`, SLICE_FRAMES + 1000);

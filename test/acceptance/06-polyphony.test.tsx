@@ -6,7 +6,7 @@ describe('Polyphony', () => {
   test('eight pads tapped quickly all sound together', async () => {
     const app = await openSamplerFace();
     await app.importSamples(createToneSequence(24_000));
-    await app.press('CHOP');
+    await app.pressControl('CHOP');
 
     for (const padName of ['A1', 'A2', 'A3', 'A4', 'A5', 'A6', 'A7'])
       await app.playPad(padName, 960);

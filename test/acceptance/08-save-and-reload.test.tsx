@@ -13,9 +13,9 @@ import { createSineSource, getMaxDifference, getToneAmplitude } from '../support
 async function playFromStart(app) {
   await app.processFrames(9600);
   const startFrame = app.soundCard.getFrame();
-  await app.press('Play');
+  await app.pressControl('Play');
   await app.processFrames(BAR_FRAMES + 256);
-  await app.press('Stop');
+  await app.pressControl('Stop');
   await app.processFrames(9600);
   return app.soundCard.getOutput(startFrame, startFrame + BAR_FRAMES);
 }
@@ -27,20 +27,20 @@ test('Save and reload: "Test" comes back with its loops, pads, pattern and BPM',
     await addPattern(harness, 3, [720, 2880]);
   });
   const app = await renderApp({ dataDirectory, input: createSineSource(440, 0.25) });
-  await app.press('Loop 1, empty');
+  await app.pressControl('Loop 1, empty');
   await app.processFrames(1.5 * BAR_FRAMES);
-  await app.press('Stop');
+  await app.pressControl('Stop');
   const expected = await playFromStart(app);
   await app.turnToFace('Projects');
-  await app.press('SAVE');
+  await app.pressControl('SAVE');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Test');
-  await app.press('SAVE NAME');
+  await app.pressControl('SAVE NAME');
   const savedProject = app.getProject();
 
-  await app.press('NEW');
+  await app.pressControl('NEW');
   expect(getToneAmplitude(await playFromStart(app), 440)).toBeLessThan(0.01);
-  await app.press('Test, 200 BPM, Just now');
-  await app.press('OPEN');
+  await app.pressControl('Test, 200 BPM, Just now');
+  await app.pressControl('OPEN');
 
   expect(app.getProject()).toEqual(savedProject);
   expect(getToneAmplitude(expected, 440)).toBeGreaterThan(0.2);

@@ -10,13 +10,13 @@ test('Delete: a confirmed deletion removes the card and the audio files', async 
   const app = await renderApp({ dataDirectory });
   const { id } = app.getProject();
   await app.turnToFace('Projects');
-  await app.press('NEW');
-  await app.press(/^Untitled 1,/);
+  await app.pressControl('NEW');
+  await app.pressControl(/^Untitled 1,/);
   expect(listProjectFiles(app, id)).toEqual(['loop0.wav']);
 
-  await app.press('DELETE');
+  await app.pressControl('DELETE');
   expect(screen.getByText('Delete “Untitled 1”?')).toBeOnTheScreen();
-  await app.press('DELETE PROJECT');
+  await app.pressControl('DELETE PROJECT');
 
   expect(screen.getByText('No saved projects')).toBeOnTheScreen();
   expect(listProjectFiles(app, id)).toBeNull();

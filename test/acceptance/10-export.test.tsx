@@ -23,12 +23,12 @@ test('Export: two loops give a zip of four equal-length WAVs and the tempo map',
   const app = await renderApp({ dataDirectory });
   await app.turnToFace('Projects');
 
-  await app.press('EXPORT STEMS');
+  await app.pressControl('EXPORT STEMS');
   expect(screen.getByText(/sampler stem will be silent/)).toBeOnTheScreen();
-  await app.press('Fewer repeats');
+  await app.pressControl('Fewer repeats');
   expect(screen.getByLabelText('Repeats 3, length 0:03, size 3.5 MB')).toBeOnTheScreen();
-  await app.press('Export');
-  await app.settleUntil(() => app.sharedFiles.length > 0);
+  await app.pressControl('Export');
+  await app.waitUntil(() => app.sharedFiles.length > 0);
 
   const entries = readZip(app.sharedFiles[0].bytes);
   const stems = decodeStems(entries);

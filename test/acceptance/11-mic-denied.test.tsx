@@ -6,8 +6,8 @@ import { encodeWav } from '../support/wav';
 
 async function chooseRecordWithoutPermission() {
   const app = await openSamplerFace({ system: { permission: 'denied' } });
-  await app.press('Pad A1, empty');
-  await app.press('RECORD');
+  await app.pressControl('Pad A1, empty');
+  await app.pressControl('RECORD');
   return app;
 }
 
@@ -16,7 +16,7 @@ describe('Mic denied', () => {
     const app = await chooseRecordWithoutPermission();
     expect(screen.getByText('The microphone is locked')).toBeOnTheScreen();
 
-    await app.press('OPEN SETTINGS');
+    await app.pressControl('OPEN SETTINGS');
 
     expect(app.system.getState().settingsOpenCount).toBe(1);
   });
@@ -25,7 +25,7 @@ describe('Mic denied', () => {
     const app = await chooseRecordWithoutPermission();
     app.addFileToPick('tone.wav', encodeWav([createSine(1000, 9600)], 48_000));
 
-    await app.press('IMPORT FILE');
+    await app.pressControl('IMPORT FILE');
 
     expect(getToneAmplitude(await app.playPad('A1', 4800), 1000)).toBeCloseTo(0.5, 2);
   });

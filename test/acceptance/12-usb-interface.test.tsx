@@ -12,7 +12,7 @@ async function plugInterface() {
   const input = (frame, channelIndex) => CHANNEL_SOURCES[channelIndex](frame);
   const app = await renderApp({ route: SPEAKER_ROUTE, input });
   act(() => app.device.setState({ route: INTERFACE_ROUTE }));
-  await app.settle();
+  await app.waitUntilIdle();
   return app;
 }
 
@@ -29,9 +29,9 @@ describe('USB interface', () => {
   test('a recorded take is stereo at 48 kHz', async () => {
     const app = await plugInterface();
 
-    await app.press('Loop 1, empty');
+    await app.pressControl('Loop 1, empty');
     await app.processFrames(1.5 * BAR_FRAMES);
-    await app.press('Loop 1, recording');
+    await app.pressControl('Loop 1, recording');
     await app.processFrames(0.6 * BAR_FRAMES);
 
     const { sampleRate, channels } = readLoopFile(app);

@@ -7,13 +7,13 @@ function getHeading(page, name) {
 
 async function dragFinger(page, start, distanceX) {
   const cdpSession = await page.context().newCDPSession(page);
-  const send = (type, touchPoints) =>
+  const sendTouchEvent = (type, touchPoints) =>
     cdpSession.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await send('touchStart', [start]);
+  await sendTouchEvent('touchStart', [start]);
   for (const fraction of [0.25, 0.5, 0.75, 1]) {
-    await send('touchMove', [{ ...start, x: start.x + fraction * distanceX }]);
+    await sendTouchEvent('touchMove', [{ ...start, x: start.x + fraction * distanceX }]);
   }
-  return () => send('touchEnd', []);
+  return () => sendTouchEvent('touchEnd', []);
 }
 
 test('a finger on an edge turns the box to the next face', async () => {

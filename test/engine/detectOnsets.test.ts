@@ -9,9 +9,10 @@ const FRAME_COUNT = 96_000;
 const HIT_FRAMES = [5003, 19_111, 33_777, 48_050, 61_999, 77_333];
 
 /** Each of these maps the seconds since a hit, and the hit's index, to a sample. */
-const noise = createNoiseSource(1);
-const snare = (seconds) => noise(Math.round(seconds * 48_000)) * exp(-seconds / 0.04);
-const kick = (seconds) =>
+const getNoiseSample = createNoiseSource(1);
+const getSnareSample = (seconds) =>
+  getNoiseSample(Math.round(seconds * 48_000)) * exp(-seconds / 0.04);
+const getKickSample = (seconds) =>
   sin(2 * PI * (50 * seconds + 2 * (1 - exp(-seconds / 0.03)))) * exp(-seconds / 0.1);
 
 function createString(notesHz, harmonicCount, attackSeconds) {
@@ -53,8 +54,8 @@ function expectMarkersBeforeHits(markerFrames) {
 }
 
 test.each([
-  ['snare', snare],
-  ['sine kick', kick],
+  ['snare', getSnareSample],
+  ['sine kick', getKickSample],
   ['plucked string', createString([82, 110, 147, 196, 247, 330], 20, 0.001)],
   ['piano note', createString([262, 330, 392, 523, 494, 175], 8, 0.003)],
 ])('puts one marker just before each %s', async (_name, getSample) => {
@@ -63,25 +64,28 @@ test.each([
 
 test('finds the hits of a recording at -50 dB over its background noise', async () => {
   const background = createNoise(2, FRAME_COUNT, 3e-5);
-  const samples = createHits(snare).map((sample, frame) => 0.006 * sample + background[frame]);
+  const samples = createHits(getSnareSample).map(
+    (sample, frame) => 0.006 * sample + background[frame],
+  );
 
   expectMarkersBeforeHits(await detectMarkerFrames([samples]));
 });
 
 test('finds hits whose channels have opposite polarity', async () => {
-  const left = createHits(snare);
+  const left = createHits(getSnareSample);
 
   expectMarkersBeforeHits(await detectMarkerFrames([left, left.map((sample) => -sample)]));
 });
 
 test('marks no onset where a tone is cut off', async () => {
-  const gatedTone = (seconds) => (seconds < 0.1507 ? 0.5 * sin(2 * PI * 330 * seconds) : 0);
+  const getGatedToneSample = (seconds) =>
+    seconds < 0.1507 ? 0.5 * sin(2 * PI * 330 * seconds) : 0;
 
-  expectMarkersBeforeHits(await detectMarkerFrames([createHits(gatedTone)]));
+  expectMarkersBeforeHits(await detectMarkerFrames([createHits(getGatedToneSample)]));
 });
 
 test('finds a hit at frame 0', async () => {
-  expect(await detectMarkerFrames([createHits(snare, [0])])).toEqual([0]);
+  expect(await detectMarkerFrames([createHits(getSnareSample, [0])])).toEqual([0]);
 });
 
 test.each([55, 220, 880])('marks only the start of a %i Hz tone with vibrato', async (pitchHz) => {
@@ -97,7 +101,9 @@ test.each([55, 220, 880])('marks only the start of a %i Hz tone with vibrato', a
 });
 
 test('drops the quiet hits first as the sensitivity falls', async () => {
-  const samples = createHits((seconds, index) => (index % 2 === 0 ? 1 : 0.03) * snare(seconds));
+  const samples = createHits(
+    (seconds, index) => (index % 2 === 0 ? 1 : 0.03) * getSnareSample(seconds),
+  );
 
   expect(await detectMarkerFrames([samples], 0.5)).toHaveLength(6);
   expect(await detectMarkerFrames([samples], 0.08)).toHaveLength(3);

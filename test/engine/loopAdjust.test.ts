@@ -6,7 +6,7 @@ import {
   BEAT_TICKS,
   createLooperHarness,
   MAX_SMOOTH_STEP,
-  smoothTone,
+  getSmoothToneSample,
 } from '../support/looperHarness';
 import { createSignal, getMaxDifference, getMaxStep, getPeak } from '../support/signals';
 
@@ -74,7 +74,7 @@ describe('previewLoopRegion', () => {
   });
 
   test('does not click while both brackets are dragged across the playhead', async () => {
-    const harness = await playUntil(1000, createSignal(BAR_FRAMES, smoothTone));
+    const harness = await playUntil(1000, createSignal(BAR_FRAMES, getSmoothToneSample));
 
     for (let step = 0; step < 200; step++) {
       harness.previewRegion(step * 97, 40_000 - step * 101);

@@ -158,7 +158,7 @@ describe('a loop keeps its phase', () => {
 
 describe('a loop at another tempo than the transport', () => {
   /** The transport leaves 120 BPM twice, so that no fixed origin gives the loop's phase. */
-  async function keepAudioThroughTempoChanges() {
+  async function changeTemposWithoutStretch() {
     const harness = await playImpulseLoop();
     harness.engine.setTempo({ bpm: 60 });
     harness.processFrames(20_000);
@@ -169,13 +169,13 @@ describe('a loop at another tempo than the transport', () => {
   }
 
   test('keeps its speed and running phase', async () => {
-    const harness = await keepAudioThroughTempoChanges();
+    const harness = await changeTemposWithoutStretch();
 
     expect(findImpulseFrames(harness, 40_000, 300_000)).toEqual([106_000, 202_000, 298_000]);
   });
 
   test('keeps its phase through many further tempos', async () => {
-    const harness = await keepAudioThroughTempoChanges();
+    const harness = await changeTemposWithoutStretch();
 
     for (let bpm = 60; bpm < 100; bpm++) harness.engine.setTempo({ bpm });
 
@@ -183,7 +183,7 @@ describe('a loop at another tempo than the transport', () => {
   });
 
   test('is in phase with one that is set later at the same tempo', async () => {
-    const harness = await keepAudioThroughTempoChanges();
+    const harness = await changeTemposWithoutStretch();
     harness.processFrames(12_345);
 
     harness.setLoop('loop', { trackIndex: 1 });
@@ -192,7 +192,7 @@ describe('a loop at another tempo than the transport', () => {
   });
 
   test('is realigned at the next start', async () => {
-    const harness = await keepAudioThroughTempoChanges();
+    const harness = await changeTemposWithoutStretch();
 
     harness.engine.stop();
     harness.processUntil(50_000);
@@ -202,7 +202,7 @@ describe('a loop at another tempo than the transport', () => {
   });
 
   test('reports its own tick in the snapshot', async () => {
-    const harness = await keepAudioThroughTempoChanges();
+    const harness = await changeTemposWithoutStretch();
 
     harness.processUntil(106_000 + BEAT_FRAMES);
 

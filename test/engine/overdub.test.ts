@@ -5,7 +5,7 @@ import {
   createImpulse,
   createLooperHarness,
   MAX_SMOOTH_STEP,
-  smoothTone,
+  getSmoothToneSample,
 } from '../support/looperHarness';
 import { findAttackFrames, getMaxDifference, getMaxStep } from '../support/signals';
 
@@ -30,7 +30,7 @@ function finishOverdub(harness, endFrame) {
   harness.processUntil(endFrame);
   harness.endTake();
   harness.processFrames(2 * ROUND_TRIP_FRAMES);
-  harness.settle();
+  harness.waitUntilIdle();
 }
 
 test('earlier passes are heard on later ones, at the time they were played', async () => {
@@ -66,12 +66,12 @@ test('the layer sums its passes and shares frame 0 with the audio of the loop', 
 
 test('the file does not depend on when it was written', async () => {
   const loop = { startSeconds: 0.25, periodTicks: 1000.03 };
-  const writtenOnce = await startOverdub(smoothTone, loop);
-  const writtenOften = await startOverdub(smoothTone, loop);
+  const writtenOnce = await startOverdub(getSmoothToneSample, loop);
+  const writtenOften = await startOverdub(getSmoothToneSample, loop);
 
   while (writtenOften.getFrame() < 60_000) {
     writtenOften.processFrames(1100);
-    writtenOften.settle();
+    writtenOften.waitUntilIdle();
   }
   finishOverdub(writtenOften, 62_000);
   finishOverdub(writtenOnce, 62_000);
@@ -83,7 +83,7 @@ describe.each([0, 0.25])('over a region that starts at %d s', (startSeconds) => 
   const loop = { samples: new Float32Array(2 * BEAT_FRAMES), startSeconds };
 
   test('punch-in, the seam and punch-out do not click', async () => {
-    const harness = await startOverdub(smoothTone, loop);
+    const harness = await startOverdub(getSmoothToneSample, loop);
 
     finishOverdub(harness, BEAT_FRAMES + 4000);
 
@@ -92,8 +92,8 @@ describe.each([0, 0.25])('over a region that starts at %d s', (startSeconds) => 
   });
 
   test('adopting the mix changes no sample', async () => {
-    const adopted = await startOverdub(smoothTone, loop);
-    const reference = await startOverdub(smoothTone, loop);
+    const adopted = await startOverdub(getSmoothToneSample, loop);
+    const reference = await startOverdub(getSmoothToneSample, loop);
     [adopted, reference].forEach((harness) => finishOverdub(harness, BEAT_FRAMES + 4000));
 
     adopted.setLoop('mix', { startSeconds, periodTicks: BEAT_TICKS });
@@ -105,7 +105,7 @@ describe.each([0, 0.25])('over a region that starts at %d s', (startSeconds) => 
 });
 
 test('the layer has no step at the brackets, so they can be widened later', async () => {
-  const harness = await startOverdub(smoothTone, { startSeconds: 0.25 });
+  const harness = await startOverdub(getSmoothToneSample, { startSeconds: 0.25 });
 
   finishOverdub(harness, BEAT_FRAMES + 4000);
 
@@ -113,7 +113,7 @@ test('the layer has no step at the brackets, so they can be widened later', asyn
 });
 
 test('a layer that a stream stop ends fades out', async () => {
-  const harness = await startOverdub(smoothTone);
+  const harness = await startOverdub(getSmoothToneSample);
   harness.processUntil(15_000);
 
   harness.soundCard.stopStream();
@@ -157,7 +157,7 @@ test.each([
 });
 
 test('setting the same loop again does not end an overdub', async () => {
-  const harness = await startOverdub(smoothTone);
+  const harness = await startOverdub(getSmoothToneSample);
   harness.processUntil(15_000);
 
   harness.setLoop('loop', { periodTicks: BEAT_TICKS });

@@ -76,18 +76,18 @@ test('the release of a one-shot still ends with its region after a pitch change'
 
 test('any sequence of settings and hits keeps the output bounded, and stop silences it', async () => {
   const harness = await createPadHarness(createNoise(1, 2_400, 0.005));
-  const number = (min, max) => fc.double({ min, max, noNaN: true });
+  const createNumberArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
   const sound = fc.record({
-    startSeconds: number(0, 0.025),
-    endSeconds: number(0.025, 0.06),
-    pitchSemitones: fc.oneof(fc.constant(0), number(-24, 24)),
-    eqLowDb: number(-12, 12),
-    eqMidDb: number(-12, 12),
-    eqHighDb: number(-12, 12),
-    attackMs: number(0, 20),
-    decayMs: number(0, 20),
-    sustain: number(0, 1),
-    releaseMs: number(0, 100),
+    startSeconds: createNumberArbitrary(0, 0.025),
+    endSeconds: createNumberArbitrary(0.025, 0.06),
+    pitchSemitones: fc.oneof(fc.constant(0), createNumberArbitrary(-24, 24)),
+    eqLowDb: createNumberArbitrary(-12, 12),
+    eqMidDb: createNumberArbitrary(-12, 12),
+    eqHighDb: createNumberArbitrary(-12, 12),
+    attackMs: createNumberArbitrary(0, 20),
+    decayMs: createNumberArbitrary(0, 20),
+    sustain: createNumberArbitrary(0, 1),
+    releaseMs: createNumberArbitrary(0, 100),
     mode: fc.constantFrom('oneShot', 'gate', 'loop'),
     isReversed: fc.boolean(),
   });

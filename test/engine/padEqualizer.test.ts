@@ -11,9 +11,9 @@ const getBellGain = (a, w) =>
   Math.hypot(1 - w ** 2, Math.SQRT2 * w * a) / Math.hypot(1 - w ** 2, (Math.SQRT2 * w) / a);
 
 function getExpectedGainDb({ eqLowDb = 0, eqMidDb = 0, eqHighDb = 0 }, frequencyHz, sampleRate) {
-  const prewarp = (hz) => Math.tan((Math.PI * hz) / sampleRate);
+  const prewarpFrequency = (hz) => Math.tan((Math.PI * hz) / sampleRate);
   const getBandGain = (getGain, gainDb, bandHz) =>
-    getGain(10 ** (gainDb / 40), prewarp(frequencyHz) / prewarp(bandHz));
+    getGain(10 ** (gainDb / 40), prewarpFrequency(frequencyHz) / prewarpFrequency(bandHz));
   return convertGainToDb(
     getBandGain(getLowShelfGain, eqLowDb, 200) *
       getBandGain(getBellGain, eqMidDb, 1_000) *

@@ -127,7 +127,7 @@ test('keeps sounding after its audio is unloaded', async () => {
   harness.processFrames(1_000);
 
   harness.engine.unloadAudio({ audioId: 'sample' });
-  harness.settle();
+  harness.waitUntilIdle();
   harness.processFrames(2_000);
 
   expect(getMaxDifference(harness.getOutput(0, 2_000), samples.subarray(0, 2_000))).toBe(0);

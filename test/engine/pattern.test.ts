@@ -80,7 +80,7 @@ describe('a gate hit', () => {
 });
 
 describe('a hit by hand just before a step', () => {
-  async function playByHand(previousHits, recordedHits) {
+  async function triggerManually(previousHits, recordedHits) {
     const harness = await startPattern(createSetPattern(previousHits));
     harness.processFrames(22_000);
     harness.engine.triggerPad({ padIndex: 0 });
@@ -91,23 +91,23 @@ describe('a hit by hand just before a step', () => {
   }
 
   test('is not repeated by its recording until the next pass', async () => {
-    expect(await playByHand([], [[{ tick: 1440 }]])).toEqual([22_000, 120_000]);
+    expect(await triggerManually([], [[{ tick: 1440 }]])).toEqual([22_000, 120_000]);
   });
 
   test('is not repeated when the pattern is set a second time', async () => {
     const recordedHits = [[{ tick: 1440 }], [{ tick: 1440, durationTicks: 100 }]];
 
-    expect(await playByHand([], recordedHits)).toEqual([22_000, 120_000]);
+    expect(await triggerManually([], recordedHits)).toEqual([22_000, 120_000]);
   });
 
   test('does not suppress a hit that was already in the pattern', async () => {
     const hits = [{ tick: 1440 }];
 
-    expect(await playByHand(hits, [hits])).toEqual([22_000, 24_000, 120_000]);
+    expect(await triggerManually(hits, [hits])).toEqual([22_000, 24_000, 120_000]);
   });
 
   test('does not suppress a new hit beyond duplicateWindowTicks', async () => {
-    expect(await playByHand([], [[{ tick: 2160 }]])).toEqual([22_000, 36_000]);
+    expect(await triggerManually([], [[{ tick: 2160 }]])).toEqual([22_000, 36_000]);
   });
 });
 

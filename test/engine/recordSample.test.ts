@@ -7,7 +7,7 @@ import {
   getMaxDifference,
 } from '../support/signals';
 
-const noise = createNoiseSource(1);
+const getNoiseSample = createNoiseSource(1);
 
 function recordOneSecond(input) {
   const harness = createLooperHarness({ input });
@@ -17,7 +17,7 @@ function recordOneSecond(input) {
 }
 
 test('a sample holds the input between the two commands, whatever the record source', () => {
-  const harness = createLooperHarness({ input: noise, reportedRoundTripFrames: 2000 });
+  const harness = createLooperHarness({ input: getNoiseSample, reportedRoundTripFrames: 2000 });
   harness.engine.setRecordSource({ source: 'pads' });
   harness.processFrames(1000);
 
@@ -26,13 +26,16 @@ test('a sample holds the input between the two commands, whatever the record sou
   harness.endTake();
   harness.processFrames(1);
 
-  const expected = createSignal(12_345, (frame) => noise(1000 + frame));
+  const expected = createSignal(12_345, (frame) => getNoiseSample(1000 + frame));
   expect(getMaxDifference(harness.readTake()[0], expected)).toBe(0);
   expect(harness.getTake()).toMatchObject({ kind: 'sample', padIndex: 9, endReason: 'completed' });
 });
 
 test('a sample ends by itself after maxSeconds', () => {
-  expect(recordOneSecond(noise)).toMatchObject({ endReason: 'lengthLimit', frameCount: 48_000 });
+  expect(recordOneSecond(getNoiseSample)).toMatchObject({
+    endReason: 'lengthLimit',
+    frameCount: 48_000,
+  });
 });
 
 test('a sample does not start the transport', () => {
@@ -70,19 +73,19 @@ test('a second sample is refused while the first is recorded', () => {
 describe('firstSoundFrame', () => {
   const tone = createSineSource(60);
   const roomNoise = createNoiseSource(2, 0.004);
-  const hit = (frame) => (frame >= 20_000 ? tone(frame - 20_000) : 0);
+  const getHitSample = (frame) => (frame >= 20_000 ? tone(frame - 20_000) : 0);
 
   test.each([
-    ['a hit after silence', hit],
-    ['a hit in room noise', (frame) => hit(frame) + roomNoise(frame)],
-    ['a quiet hit in quiet noise', (frame) => 0.02 * (hit(frame) + roomNoise(frame))],
+    ['a hit after silence', getHitSample],
+    ['a hit in room noise', (frame) => getHitSample(frame) + roomNoise(frame)],
+    ['a quiet hit in quiet noise', (frame) => 0.02 * (getHitSample(frame) + roomNoise(frame))],
     [
       'a hit in noise that follows digital silence',
-      (frame) => (frame < 3000 ? 0 : hit(frame) + roomNoise(frame)),
+      (frame) => (frame < 3000 ? 0 : getHitSample(frame) + roomNoise(frame)),
     ],
     [
       'a soft consonant before a loud vowel',
-      (frame) => (frame >= 20_000 ? 0.04 * noise(frame) : 0) + hit(frame - 4000),
+      (frame) => (frame >= 20_000 ? 0.04 * getNoiseSample(frame) : 0) + getHitSample(frame - 4000),
     ],
   ])('is within 3 ms before %s', (_, input) => {
     const { firstSoundFrame } = recordOneSecond(input);

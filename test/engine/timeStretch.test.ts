@@ -19,7 +19,7 @@ import {
   getToneAmplitude,
 } from '../support/signals';
 
-function stretch(channels, toBpm) {
+function stretchChannels(channels, toBpm) {
   return createFileHarness().mixLayers([{ channels, bpm: FROM_BPM }], toBpm);
 }
 
@@ -28,7 +28,7 @@ describe.each([60, 100, 127.1, 240])('from 120 to %d BPM', (toBpm) => {
     ['alone', createChord()],
     ['under hits', addHits(createChord())],
   ])('keeps the level and pitch of a held chord %s, also at the seam', async (_name, samples) => {
-    const [loop] = await stretch([samples], toBpm);
+    const [loop] = await stretchChannels([samples], toBpm);
 
     const { levelErrorDb, pitchErrorCents } = measureChord(loop);
 
@@ -40,7 +40,7 @@ describe.each([60, 100, 127.1, 240])('from 120 to %d BPM', (toBpm) => {
     ['alone', addHits()],
     ['over a chord', addHits(createChord())],
   ])('keeps each attack single and within 1 ms %s', async (_name, samples) => {
-    const [loop] = await stretch([samples], toBpm);
+    const [loop] = await stretchChannels([samples], toBpm);
 
     const { attackCountError, attackErrorMs } = measureAttacks(loop, toBpm);
 
@@ -51,7 +51,7 @@ describe.each([60, 100, 127.1, 240])('from 120 to %d BPM', (toBpm) => {
   test('has no click at the seam of a seamless tone', async () => {
     const tone = createSine(110.5, 96_000);
 
-    const [loop] = await stretch([tone], toBpm);
+    const [loop] = await stretchChannels([tone], toBpm);
 
     expect(getMaxStep(Float32Array.from([...loop, ...loop]))).toBeLessThan(1.1 * getMaxStep(tone));
   });
@@ -61,7 +61,7 @@ test('scales the time of an attack that follows a faint start at frame 0', async
   const getLevel = (frame) => (frame < 240 ? 0.02 : Math.exp((240 - frame) / 500));
   const hit = createNoise(1, 24_000).map((sample, frame) => sample * getLevel(frame));
 
-  const [loop] = await stretch([hit], 60);
+  const [loop] = await stretchChannels([hit], 60);
 
   expect(Math.abs(findAttackFrames(loop, 0.1)[0] - 480)).toBeLessThan(48);
 });
@@ -69,27 +69,30 @@ test('scales the time of an attack that follows a faint start at frame 0', async
 test('keeps the ratio and polarity between the channels', async () => {
   const left = addHits(createNoise(1, 192_000, 0.05));
 
-  const loop = await stretch([left, left.map((sample) => -0.5 * sample)], 90);
+  const loop = await stretchChannels([left, left.map((sample) => -0.5 * sample)], 90);
 
   const expected = loop[0].map((sample) => -0.5 * sample);
   expect(getMaxDifference(loop[1], expected)).toBeLessThan(1e-6);
 });
 
 test('keeps a tone in its own channel', async () => {
-  const [left, right] = await stretch([createSine(440, 96_000), createSine(660, 96_000)], 90);
+  const [left, right] = await stretchChannels(
+    [createSine(440, 96_000), createSine(660, 96_000)],
+    90,
+  );
 
   expect(getToneAmplitude(left, 440)).toBeCloseTo(0.5, 1);
   expect(getToneAmplitude(right, 440)).toBeLessThan(1e-4);
 });
 
-test('scales the time of a pitch glide that has no attack', async () => {
-  const glide = (frame) => 300 * frame + (100 * frame ** 2) / 192_000;
+test('scales the time of a pitch getGlidePhase that has no attack', async () => {
+  const getGlidePhase = (frame) => 300 * frame + (100 * frame ** 2) / 192_000;
   const rise = createSignal(
     192_000,
-    (frame) => 0.5 * Math.sin((2 * Math.PI * glide(frame)) / 48_000),
+    (frame) => 0.5 * Math.sin((2 * Math.PI * getGlidePhase(frame)) / 48_000),
   );
 
-  const [loop] = await stretch([rise], 60);
+  const [loop] = await stretchChannels([rise], 60);
 
   expect(getToneAmplitude(loop.subarray(190_000, 194_000), 400)).toBeCloseTo(0.5, 1);
 });

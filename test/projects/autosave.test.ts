@@ -1,6 +1,6 @@
 import { AUTOSAVE_DELAY_MS } from '../../src/session/library/autosave';
 import { createFaults } from '../support/faults';
-import { addLoop, applyEdit, launchAfterCrash, relaunch } from '../support/projects';
+import { addLoop, applyEdit, launchAfterCrash, relaunchSession } from '../support/projects';
 import { startSessionHarness } from '../support/sessionHarness';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
@@ -8,7 +8,7 @@ afterEach(() => jest.useRealTimers());
 
 async function advanceTime(harness, milliseconds) {
   jest.advanceTimersByTime(milliseconds);
-  await harness.settle();
+  await harness.waitUntilIdle();
 }
 
 const getStoredBpm = async (harness) => (await launchAfterCrash(harness)).getProject().bpm;
@@ -42,7 +42,7 @@ test('saves at once when the app goes to the background', async () => {
   await applyEdit(harness, { bpm: 90 });
 
   harness.system.setState({ isForeground: false });
-  await harness.settle();
+  await harness.waitUntilIdle();
 
   expect(await getStoredBpm(harness)).toBe(90);
 });
@@ -87,7 +87,7 @@ test('stores a loop again whose removal failed to save and was undone', async ()
   await advanceTime(harness, AUTOSAVE_DELAY_MS);
 
   expect(harness.session.library.getState().saveFailure).toBeNull();
-  expect((await relaunch(harness)).getProject()).toEqual(harness.getProject());
+  expect((await relaunchSession(harness)).getProject()).toEqual(harness.getProject());
 });
 
 test('writes nothing after the session is closed', async () => {
@@ -107,9 +107,9 @@ test('keeps the settings across a relaunch', async () => {
   const changes = { tutorialDone: true, roundTripSecondsByRoute: { 'Studio 2×2': 0.0114 } };
 
   harness.session.settings.setState(changes);
-  await harness.settle();
+  await harness.waitUntilIdle();
 
-  expect((await relaunch(harness)).session.settings.getState()).toMatchObject(changes);
+  expect((await relaunchSession(harness)).session.settings.getState()).toMatchObject(changes);
 });
 
 test('stores the shape of the first loop as the thumbnail', async () => {
@@ -119,6 +119,6 @@ test('stores the shape of the first loop as the thumbnail', async () => {
 
   await advanceTime(harness, AUTOSAVE_DELAY_MS);
 
-  const [summary] = (await relaunch(harness)).session.library.getState().projects;
+  const [summary] = (await relaunchSession(harness)).session.library.getState().projects;
   expect(summary.thumbnail).toBe('9'.repeat(9) + '0'.repeat(27));
 });

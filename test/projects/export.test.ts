@@ -18,7 +18,7 @@ import {
   decodeStems,
   playProject,
   readZip,
-  relaunch,
+  relaunchSession,
   saveWithName,
   startWithSong,
 } from '../support/projects';
@@ -42,7 +42,7 @@ const exportMix = async (harness) =>
 const getStemPeak = (stem) => getPeak(stem.channels[0]);
 const listCache = (harness) => fs.readdirSync(harness.directories.cache);
 
-function muteEverything(harness) {
+function muteAllParts(harness) {
   return applyEdit(harness, (project) => ({
     ...updateTrack(project, 0, { isMuted: true }),
     isPatternEnabled: false,
@@ -129,7 +129,7 @@ describe('stems', () => {
   test('ignore mutes, the pattern and click switches and the master volume', async () => {
     const harness = await startWithSong();
     const expected = await exportEntries(harness);
-    await muteEverything(harness);
+    await muteAllParts(harness);
     await applyEdit(harness, { masterGainDb: -20, clickToMaster: false });
 
     const entries = await exportEntries(harness);
@@ -169,7 +169,7 @@ describe('stems', () => {
     const harness = await startWithSong();
     fs.rmSync(harness.resolvePath(getAudioFilePath(harness.getProject().id, 'loop0')));
 
-    const entries = await exportEntries(await relaunch(harness));
+    const entries = await exportEntries(await relaunchSession(harness));
 
     expect(Object.keys(entries)).not.toContain('loop-1.wav');
   });
@@ -209,7 +209,7 @@ describe('the mix', () => {
 
   test('leaves out what is muted or switched off', async () => {
     const harness = await startWithSong();
-    await muteEverything(harness);
+    await muteAllParts(harness);
 
     expect(getPeak(await exportMix(harness))).toBe(0);
   });
@@ -237,7 +237,7 @@ describe('while an export runs', () => {
     const harness = await startWithSong(pause);
     harness.session.navigation.goToFace('projects');
     const exporting = harness.session.library.exportProject('stems', 1);
-    await harness.settleUntil(() => pause.isReached);
+    await harness.waitUntil(() => pause.isReached);
     return { harness, pause, exporting };
   }
 
@@ -267,7 +267,7 @@ describe('while an export runs', () => {
     leave(harness);
 
     pause.resume();
-    await harness.settleUntil(() => harness.getPrompt()?.title === 'Your stems are ready');
+    await harness.waitUntil(() => harness.getPrompt()?.title === 'Your stems are ready');
     expect(harness.sharedFiles).toEqual([]);
     await harness.answerPrompt('SHARE');
 

@@ -51,7 +51,7 @@ test('exporting four 64-bar loops needs under 50 MB above the loaded project', a
   });
 
   void harness.session.library.exportProject('stems', 1);
-  await harness.settleUntil(() => harness.getPrompt()?.title === 'Your stems are ready');
+  await harness.waitUntil(() => harness.getPrompt()?.title === 'Your stems are ready');
 
   const zipPath = harness.resolvePath('cache/exports/Untitled 1 stems.zip');
   expect(fs.statSync(zipPath).size).toBeGreaterThan(2 * MAX_GROWTH_BYTES);

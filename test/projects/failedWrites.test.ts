@@ -95,7 +95,7 @@ async function runOperation(song, { prepare, run }, shouldFail) {
   faults.writeNames = [];
   faults.shouldFail = () => shouldFail(faults.writeNames.length - 1);
   await run(harness, prepared);
-  await harness.settle();
+  await harness.waitUntilIdle();
   const state = await readStoredState(harness);
   harness.close();
   return { state, writeNames: faults.writeNames };

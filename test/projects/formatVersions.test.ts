@@ -9,7 +9,7 @@ import { createTemporaryDirectory } from '../support/cleanup';
 import {
   openNewestProject,
   playProject,
-  relaunch,
+  relaunchSession,
   restoreBackup,
   saveWithName,
 } from '../support/projects';
@@ -51,7 +51,7 @@ describe.each(VERSIONS)('version %i', (version) => {
 
     await saveWithName(harness, 'Renamed');
 
-    const project = (await relaunch(harness)).getProject();
+    const project = (await relaunchSession(harness)).getProject();
     expect(project).toMatchObject({ ...expected.project, name: 'Renamed' });
   });
 

@@ -11,7 +11,7 @@ import {
   listProjectFiles,
   openNewestProject,
   playProject,
-  relaunch,
+  relaunchSession,
   saveWithName,
   startWithSong,
 } from '../support/projects';
@@ -42,7 +42,7 @@ describe('reload', () => {
     await saveWithName(harness, 'Sine');
     const expected = await playProject(harness, 100_000);
 
-    const relaunched = await relaunch(harness);
+    const relaunched = await relaunchSession(harness);
 
     expect(getToneAmplitude(expected, 110.125)).toBeCloseTo(0.5, 1);
     expect(getMaxDifference(await playProject(relaunched, 100_000), expected)).toBe(0);
@@ -62,7 +62,10 @@ describe('reload', () => {
     }));
     await saveWithName(harness, 'Trimmed');
 
-    const output = await playProject(await relaunch(harness, { sampleRate: 48_000 }), 96_000);
+    const output = await playProject(
+      await relaunchSession(harness, { sampleRate: 48_000 }),
+      96_000,
+    );
 
     expect(getToneAmplitude(output, 1000)).toBeCloseTo(0.5, 2);
     expect(getToneAmplitude(output, 3000)).toBeLessThan(0.005);
@@ -110,7 +113,7 @@ describe('a database that cannot be used', () => {
     const harness = await startWithSong();
     fs.rmSync(getDatabasePath(harness));
 
-    expect((await relaunch(harness)).getPrompt().title).toBe('The project list was lost');
+    expect((await relaunchSession(harness)).getPrompt().title).toBe('The project list was lost');
   });
 
   test("is retained from the platform's copy when the system has deleted it", async () => {
@@ -118,7 +121,7 @@ describe('a database that cannot be used', () => {
     writeFile(harness, 'documents/database-copy/watermelon.db');
     fs.rmSync(getDatabasePath(harness));
 
-    await relaunch(harness);
+    await relaunchSession(harness);
 
     const directory = harness.resolvePath('documents/lost-databases');
     const [timestamp] = fs.readdirSync(directory);
@@ -129,7 +132,7 @@ describe('a database that cannot be used', () => {
     const harness = await startWithSong();
     fs.rmSync(getDatabasePath(harness));
 
-    await relaunch(await relaunch(harness));
+    await relaunchSession(await relaunchSession(harness));
 
     expect(listProjectFiles(harness)).toEqual(expect.arrayContaining(['loop0.wav', 'pad2.wav']));
   });
@@ -148,7 +151,7 @@ describe.each([
     await harness.finishTask(harness.session.library.duplicateProject(id));
     const idColumn = sql.includes('update projects') ? 'id' : 'project_id';
     executeSql(harness, `${sql} ${sql.includes('where') ? 'and' : 'where'} ${idColumn} = '${id}'`);
-    return { harness: await relaunch(harness), id, pads };
+    return { harness: await relaunchSession(harness), id, pads };
   }
 
   test('is reported with its cause, and keeps its card and its files', async () => {
@@ -179,7 +182,7 @@ describe('cleanup', () => {
   });
 
   test('removes a cleared loop when the project is next opened', async () => {
-    const harness = await relaunch(await startWithClearedLoop());
+    const harness = await relaunchSession(await startWithClearedLoop());
 
     expect(listProjectFiles(harness)).toEqual(['pad2.wav']);
   });
@@ -190,14 +193,14 @@ describe('cleanup', () => {
     writeFile(harness, `${directory}/take.take.json`);
     writeFile(harness, `${directory}/take.wav`);
 
-    expect(listProjectFiles(await relaunch(harness))).toContain('take.wav');
+    expect(listProjectFiles(await relaunchSession(harness))).toContain('take.wav');
   });
 
   test('removes a directory that no project owns', async () => {
     const harness = await startWithSong();
     writeFile(harness, 'documents/projects/interrupted-copy/loop0.wav');
 
-    expect(listProjectFiles(await relaunch(harness), 'interrupted-copy')).toBeNull();
+    expect(listProjectFiles(await relaunchSession(harness), 'interrupted-copy')).toBeNull();
   });
 
   test('removes no directory when the project IDs cannot be read', async () => {
@@ -207,7 +210,7 @@ describe('cleanup', () => {
     const failIdQueries = (adapter) =>
       Object.assign(adapter, { queryIds: (_, callback) => callback({ error: new Error('EIO') }) });
 
-    await relaunch(harness, {
+    await relaunchSession(harness, {
       wrapServices: (services) => ({
         ...services,
         createDatabaseAdapter: (options) => failIdQueries(services.createDatabaseAdapter(options)),
@@ -222,7 +225,7 @@ describe('cleanup', () => {
     writeFile(harness, 'cache/exports/Song stems.zip');
     writeFile(harness, 'cache/picked');
 
-    await relaunch(harness);
+    await relaunchSession(harness);
 
     expect(fs.readdirSync(harness.directories.cache)).toEqual([]);
   });

@@ -11,7 +11,7 @@ import {
   listProjectFiles,
   openNewestProject,
   playProject,
-  relaunch,
+  relaunchSession,
   saveWithName,
   startWithSong,
 } from '../support/projects';
@@ -22,7 +22,7 @@ const startNewProject = (harness) => harness.finishTask(harness.session.library.
 
 describe('a new project', () => {
   test('is not in the list before its first change, also after a relaunch', async () => {
-    const harness = await relaunch(await startSessionHarness());
+    const harness = await relaunchSession(await startSessionHarness());
 
     expect(harness.getProject().name).toBe('Untitled 1');
     expect(getProjectNames(harness)).toEqual([]);
@@ -53,10 +53,10 @@ describe('SAVE', () => {
     const harness = await startSessionHarness();
 
     void harness.session.library.saveProject();
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect(harness.getPrompt().title).toBe('Name this project');
-    expect(getProjectNames(await relaunch(harness))).toEqual(['Untitled 1']);
+    expect(getProjectNames(await relaunchSession(harness))).toEqual(['Untitled 1']);
   });
 
   test.each(['Ünï “q” \'a\' "b" / \\ %_;--', '夜の電車 🚃', 'أغنية', '🇯🇵'.repeat(40), '120'])(
@@ -66,7 +66,7 @@ describe('SAVE', () => {
 
       await answerOperation(harness, harness.session.library.saveProject(), 'SAVE NAME', name);
 
-      expect(getProjectNames(await relaunch(harness))).toEqual([name]);
+      expect(getProjectNames(await relaunchSession(harness))).toEqual([name]);
     },
   );
 });
@@ -78,7 +78,7 @@ describe('opening a project', () => {
 
     await startNewProject(harness);
 
-    expect((await openNewestProject(await relaunch(harness))).masterGainDb).toBe(-3);
+    expect((await openNewestProject(await relaunchSession(harness))).masterGainDb).toBe(-3);
   });
 
   test('does not change its modified date', async () => {
@@ -88,7 +88,7 @@ describe('opening a project', () => {
 
     await openNewestProject(harness);
 
-    expect((await relaunch(harness)).session.library.getState().projects).toEqual(projects);
+    expect((await relaunchSession(harness)).session.library.getState().projects).toEqual(projects);
   });
 
   test('lets the player stay when the open project cannot be saved', async () => {
@@ -118,7 +118,7 @@ describe('opening a project', () => {
     const harness = await startWithSong();
     fs.rmSync(harness.resolvePath(getAudioFilePath(harness.getProject().id, 'loop0')));
 
-    const { session } = await relaunch(harness);
+    const { session } = await relaunchSession(harness);
 
     expect(session.audioCache.getState()).toEqual({ loop0: 'failed', pad2: 'ready' });
   });
@@ -182,7 +182,10 @@ describe('RENAME', () => {
     const renaming = harness.session.library.renameProject(song.id);
     await answerOperation(harness, renaming, 'SAVE NAME', '  Ballad ');
 
-    expect(await openNewestProject(await relaunch(harness))).toEqual({ ...song, name: 'Ballad' });
+    expect(await openNewestProject(await relaunchSession(harness))).toEqual({
+      ...song,
+      name: 'Ballad',
+    });
   });
 });
 
@@ -195,7 +198,7 @@ describe('DUPLICATE', () => {
 
     await harness.finishTask(library.duplicateProject(id));
     await answerOperation(harness, library.deleteProject(id), 'DELETE PROJECT');
-    const relaunched = await relaunch(harness);
+    const relaunched = await relaunchSession(harness);
 
     expect((await openNewestProject(relaunched)).name).toBe('Song copy');
     expect(getPeak(expected)).toBeGreaterThan(0.1);
@@ -243,6 +246,6 @@ describe('DELETE', () => {
     await openNewestProject(harness);
     await saveWithName(harness, 'Still here');
 
-    expect((await relaunch(harness)).getProject()).toEqual(harness.getProject());
+    expect((await relaunchSession(harness)).getProject()).toEqual(harness.getProject());
   });
 });

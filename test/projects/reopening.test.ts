@@ -1,6 +1,6 @@
 import { getLoopAudioId } from '../../src/domain/loop';
 import { stretchLoops } from '../../src/domain/tempo';
-import { addLoop, applyEdit, relaunch, saveWithName } from '../support/projects';
+import { addLoop, applyEdit, relaunchSession, saveWithName } from '../support/projects';
 import { startSamplerHarness } from '../support/samplerHarness';
 import { startSessionHarness } from '../support/sessionHarness';
 import { createSineSource } from '../support/signals';
@@ -17,7 +17,7 @@ test.each([
   harness.session.loopAdjust.fitTempo();
   const { tracks } = await saveWithName(harness, 'Fitted');
 
-  const { session } = await relaunch(harness);
+  const { session } = await relaunchSession(harness);
 
   expect(session.audioCache.getState()).toEqual({ [getLoopAudioId(tracks[0].loop)]: 'ready' });
 });
@@ -32,7 +32,7 @@ test('a recording that is discarded as it finishes is not recovered', async () =
   harness.session.history.undo();
   await harness.processFrames(256);
 
-  const relaunched = await relaunch(harness);
+  const relaunched = await relaunchSession(harness);
 
   expect(relaunched.getProject().sources).toEqual([]);
 });
@@ -42,7 +42,7 @@ test('a project opens after the import of a file that is shorter than one frame'
   await harness.importFile(0, 'tick.wav', encodeWav([Float32Array.of(0.5)], 192_000));
   const expectedProject = await saveWithName(harness, 'Tick');
 
-  const relaunched = await relaunch(harness);
+  const relaunched = await relaunchSession(harness);
 
   expect(relaunched.getProject()).toEqual(expectedProject);
 });

@@ -14,7 +14,7 @@ import {
   listProjectFiles,
   openNewestProject,
   playProject,
-  relaunch,
+  relaunchSession,
   saveWithName,
   tapTrack,
 } from '../support/projects';
@@ -79,7 +79,7 @@ test('a take that fills the disk ends, says so and is there at the next launch',
   await harness.processFrames(2000);
 
   expect(harness.toasts.at(-1).message).toBe('Storage is full. The recording ended and is kept.');
-  const output = await playProject(await relaunch(harness), SAMPLE_RATE);
+  const output = await playProject(await relaunchSession(harness), SAMPLE_RATE);
   expect(getToneAmplitude(output.subarray(0.8 * SAMPLE_RATE), 440)).toBeCloseTo(0.5, 2);
 });
 
@@ -116,7 +116,7 @@ describe('after a crash', () => {
     await saveWithName(harness, 'Song');
     fs.cpSync(takeDirectory, directory, { recursive: true });
 
-    const { tracks } = (await relaunch(harness)).getProject();
+    const { tracks } = (await relaunchSession(harness)).getProject();
 
     expect(getLoopId(tracks[0].loop)).toBe('newer');
     expect(tracks[1].loop).not.toBeNull();
@@ -125,7 +125,7 @@ describe('after a crash', () => {
   test('a take is recovered only once', async () => {
     const harness = await launchAfterCrash(await recordTone(2));
 
-    const relaunched = await relaunch(harness);
+    const relaunched = await relaunchSession(harness);
 
     expect(relaunched.getProject()).toEqual(harness.getProject());
     expect(relaunched.toasts).toEqual([]);
@@ -156,7 +156,7 @@ describe('changing project', () => {
     const saving = harness.session.library.saveProjectAs();
     await processUntilSettled(harness, answerOperation(harness, saving, 'SAVE COPY', 'Copy'));
 
-    const relaunched = await relaunch(harness);
+    const relaunched = await relaunchSession(harness);
     expect(relaunched.getProject().name).toBe('Copy');
     expect(Object.values(relaunched.session.audioCache.getState())).toEqual(['ready']);
   });

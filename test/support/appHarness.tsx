@@ -37,7 +37,7 @@ export async function renderApp(options = {}) {
   jest.useFakeTimers();
   const harness = createSessionHarness({
     ...options,
-    onSettleRound: () => jest.advanceTimersByTime(1),
+    onIdlePoll: () => jest.advanceTimersByTime(1),
   });
   const { wrapApp = (app) => app, showsTutorial = false } = options;
   if (!showsTutorial) {
@@ -62,36 +62,36 @@ export async function renderApp(options = {}) {
   addCleanup(close);
 
   async function advanceTime(milliseconds) {
-    await act(harness.settle);
+    await act(harness.waitUntilIdle);
     await act(async () => jest.advanceTimersByTime(milliseconds));
-    await act(harness.settle);
+    await act(harness.waitUntilIdle);
   }
 
   /** Lets the engine and the app finish their work, then draws two display frames. */
-  const settle = () => advanceTime(2 * DISPLAY_FRAME_MS);
+  const waitUntilIdle = () => advanceTime(2 * DISPLAY_FRAME_MS);
 
-  async function press(name, role = 'button') {
+  async function pressControl(name, role = 'button') {
     fireEvent.press(screen.getByRole(role, { name }));
-    await settle();
+    await waitUntilIdle();
   }
 
-  await settle();
-  await settle();
+  await waitUntilIdle();
+  await waitUntilIdle();
 
   return {
     ...harness,
     close,
-    settle,
+    waitUntilIdle,
     advanceTime,
-    press,
-    settleUntil: (condition) => act(() => harness.settleUntil(condition)),
+    pressControl,
+    waitUntil: (condition) => act(() => harness.waitUntil(condition)),
     async processFrames(frameCount) {
       await act(() => harness.processFrames(frameCount));
-      await settle();
+      await waitUntilIdle();
     },
     /** Presses the edge that leads to the face named `faceName`, such as "Sampler". */
     async turnToFace(faceName) {
-      await press(`Go to ${faceName}`);
+      await pressControl(`Go to ${faceName}`);
       await advanceTime(TURN_MS);
     },
   };

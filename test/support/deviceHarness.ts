@@ -48,11 +48,11 @@ export async function startDeviceHarness(options = {}) {
 
     async setHardware(state) {
       harness.device.setState(state);
-      await harness.settle();
+      await harness.waitUntilIdle();
     },
     async setSystem(state) {
       harness.system.setState(state);
-      await harness.settle();
+      await harness.waitUntilIdle();
     },
     async startPlayback() {
       session.transport.togglePlayback();

@@ -17,26 +17,26 @@ export function createEngineHarness(options = {}) {
   if (options.bpm) engine.setTempo({ bpm: options.bpm });
 
   /** Waits for the engine's threads and collects their events. */
-  function settle() {
+  function waitUntilIdle() {
     hardware.nativeEngine.waitUntilIdle();
     for (const event of engine.pollEvents()) events.push(event);
   }
 
   /** Returns the result of a job that has been started. */
   function finishJob(job) {
-    settle();
+    waitUntilIdle();
     return job;
   }
 
   function getEvents(type) {
-    settle();
+    waitUntilIdle();
     return events.filter((event) => event.type === type);
   }
 
   return {
     ...hardware,
     engine,
-    settle,
+    waitUntilIdle,
     finishJob,
     getEvents,
     getLastEvent: (type) => getEvents(type).at(-1),

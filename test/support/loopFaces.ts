@@ -13,7 +13,7 @@ const WAVEFORM_INSET = 13;
 /** The app with the click off and a player at its input. */
 export async function renderLooperApp(options) {
   const app = await renderApp({ input: createPlayerInput(), ...options });
-  await app.press('CLICK');
+  await app.pressControl('CLICK');
   return app;
 }
 
@@ -35,8 +35,8 @@ export async function openLoopAdjust(app) {
 /** Loop-Adjust on a loop that takes the options of `addLoop`. */
 export async function renderLoopAdjust(loopOptions) {
   const app = await renderLooperApp();
-  await act(() => addLoop({ ...app, settle: async () => {} }, 0, loopOptions));
-  await app.settle();
+  await act(() => addLoop({ ...app, waitUntilIdle: async () => {} }, 0, loopOptions));
+  await app.waitUntilIdle();
   await openLoopAdjust(app);
   return app;
 }

@@ -16,8 +16,9 @@ export const FADE_FRAMES = 240;
 export const TAKE_DIRECTORY = 'documents/projects/project';
 
 /** 110.125 Hz at amplitude 0.5, from its peak. Adjacent samples differ by at most 0.0072. */
-export const smoothTone = (frame) => 0.5 * Math.cos((2 * Math.PI * 110.125 * frame) / 48_000);
-/** A larger step in `smoothTone` is a click. */
+export const getSmoothToneSample = (frame) =>
+  0.5 * Math.cos((2 * Math.PI * 110.125 * frame) / 48_000);
+/** A larger step in `getSmoothToneSample` is a click. */
 export const MAX_SMOOTH_STEP = 0.02;
 
 export function createImpulse(frameCount, impulseFrame = 0) {
@@ -95,11 +96,11 @@ export function createLooperHarness(options = {}) {
     },
     /** The channels of a take's WAV file. */
     readTake(takeId = 'take') {
-      harness.settle();
+      harness.waitUntilIdle();
       return decodeWav(fs.readFileSync(getTakePath(`${takeId}.wav`))).channels;
     },
     listTakeFiles() {
-      harness.settle();
+      harness.waitUntilIdle();
       return fs.existsSync(getTakePath('')) ? fs.readdirSync(getTakePath('')).sort() : [];
     },
   };

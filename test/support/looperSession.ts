@@ -8,17 +8,17 @@ import { createNoiseSource, createSignal, getMaxDifference } from './signals';
 const FINISH_FRAMES = 4000;
 
 /** What the player plays by default. Every frame differs, so the output reveals which one loops. */
-const noiseInput = createNoiseSource(7, 0.2);
+const getNoiseSample = createNoiseSource(7, 0.2);
 
 /** The sound card's input from a player who plays `signal(frame)` on hearing that output frame. */
-export function createPlayerInput(signal = noiseInput, roundTripFrames = 0) {
+export function createPlayerInput(signal = getNoiseSample, roundTripFrames = 0) {
   return (frame) => signal(frame - roundTripFrames - LIMITER_DELAY_FRAMES);
 }
 
 /** The largest difference between the output from `outputFrame` and the sum of input excerpts. */
 export function getPlaybackError(harness, outputFrame, inputFrames, frameCount = 1000) {
   const expected = createSignal(frameCount, (offset) =>
-    inputFrames.reduce((sum, inputFrame) => sum + noiseInput(inputFrame + offset), 0),
+    inputFrames.reduce((sum, inputFrame) => sum + getNoiseSample(inputFrame + offset), 0),
   );
   return getMaxDifference(harness.getOutput(outputFrame, outputFrame + frameCount), expected);
 }
@@ -34,13 +34,13 @@ export function playUntil(harness, frame) {
  */
 export async function startLooperSession({ project = {}, isPlaying = true, ...options } = {}) {
   const harness = await startSessionHarness({
-    input: createPlayerInput(noiseInput, options.reportedRoundTripFrames),
+    input: createPlayerInput(getNoiseSample, options.reportedRoundTripFrames),
     ...options,
   });
   const { looper, projectStore, transport } = harness.session;
   projectStore.applyUntrackedEdit((current) => ({ ...current, isClickEnabled: false, ...project }));
   if (isPlaying) transport.togglePlayback();
-  await harness.settle();
+  await harness.waitUntilIdle();
 
   const sendToTrack = (trackIndex, type) => looper.tracks[trackIndex].send({ type });
 

@@ -26,7 +26,7 @@ export function writeAudioFile(harness, id, channels, sampleRate = 48_000) {
 export async function applyEdit(harness, changes) {
   const edit = typeof changes === 'function' ? changes : (project) => ({ ...project, ...changes });
   harness.session.projectStore.applyEdit(edit);
-  await harness.settle();
+  await harness.waitUntilIdle();
 }
 
 /** Adds a loop without recording it. `createChannels(frameCount)` defaults to quiet noise. */
@@ -79,7 +79,7 @@ export async function startWithSong(options) {
 }
 
 /** Ends the session without any further write, and starts another on the same data. */
-export function relaunch(harness, options) {
+export function relaunchSession(harness, options) {
   harness.close();
   return startSessionHarness({ ...options, dataDirectory: harness.dataDirectory });
 }
@@ -138,14 +138,14 @@ export async function restoreBackup(harness, bytes) {
 export async function openNewestProject(harness) {
   const { library } = harness.session;
   await harness.finishTask(library.openProject(library.getState().projects[0].id));
-  await harness.settle();
+  await harness.waitUntilIdle();
   return harness.getProject();
 }
 
 /** Taps a loop pad, which arms an empty track or ends its take. */
 export async function tapTrack(harness, trackIndex) {
   harness.session.looper.tracks[trackIndex].send({ type: 'padActivated' });
-  await harness.settle();
+  await harness.waitUntilIdle();
 }
 
 /** Starts a session on a copy of the data as it is now, which is what a killed process leaves. */
@@ -160,7 +160,7 @@ export async function prepareDataDirectory(prepare) {
   const harness = await startSessionHarness();
   await prepare(harness);
   harness.system.setState({ isForeground: false });
-  await harness.settle();
+  await harness.waitUntilIdle();
   harness.close();
   return harness.dataDirectory;
 }

@@ -14,19 +14,19 @@ export async function openSamplerFace(options) {
     /** Imports `samples` onto pad A1 as "sound.wav". */
     async importSamples(samples) {
       app.addFileToPick('sound.wav', encodeWav([samples], 48_000));
-      await app.press('Pad A1, empty');
-      await app.press('IMPORT FILE');
-      await app.settle();
+      await app.pressControl('Pad A1, empty');
+      await app.pressControl('IMPORT FILE');
+      await app.waitUntilIdle();
     },
     async typeValue(knobLabel, text) {
-      await app.press(`Type ${knobLabel}`);
+      await app.pressControl(`Type ${knobLabel}`);
       fireEvent.changeText(screen.getByDisplayValue(/.*/), text);
-      await app.press('SET');
+      await app.pressControl('SET');
     },
     /** The `frameCount` frames of the left output that follow a tap on the pad named `padName`. */
     async playPad(padName, frameCount) {
       const startFrame = app.getFrame();
-      await app.press(new RegExp(`^Pad ${padName},`));
+      await app.pressControl(new RegExp(`^Pad ${padName},`));
       await app.processFrames(frameCount + LIMITER_DELAY_FRAMES);
       return app.getOutput(startFrame, startFrame + frameCount);
     },

@@ -26,8 +26,8 @@ export async function startSamplerHarness(options = {}) {
     harness.addFileToPick(name, bytes);
     tapPad(padIndex);
     await harness.answerPrompt('IMPORT FILE');
-    await harness.settleUntil(() => harness.getPrompt()?.progress === undefined);
-    await harness.settle();
+    await harness.waitUntil(() => harness.getPrompt()?.progress === undefined);
+    await harness.waitUntilIdle();
   }
 
   return {
@@ -40,7 +40,7 @@ export async function startSamplerHarness(options = {}) {
 
     /** The next `frameCount` frames of the left output, after `action`. */
     async renderOutput(frameCount, action) {
-      await harness.settle();
+      await harness.waitUntilIdle();
       const startFrame = harness.getFrame();
       action?.();
       await harness.processFrames(frameCount + LIMITER_DELAY_FRAMES);

@@ -14,7 +14,7 @@ import { createHardware } from './hardware';
 
 /** How often the app polls the engine while audio is processed: once per 60 Hz display frame. */
 const FRAMES_PER_POLL = 800;
-const MAX_SETTLE_ROUNDS = 100_000;
+const MAX_POLL_COUNT = 100_000;
 
 function createTestServices(hardware, system, log) {
   return {
@@ -43,7 +43,7 @@ function createTestServices(hardware, system, log) {
  * The app without its screens, over the real engine, SQLite and file system. It is not yet started.
  *
  * Takes the options of `createHardware`, `system` (initial state of the simulated system; the
- * microphone is granted by default), `wrapServices` and `onSettleRound`. To relaunch, call `close`
+ * microphone is granted by default), `wrapServices` and `onIdlePoll`. To relaunch, call `close`
  * and pass the same `dataDirectory` to a new harness.
  */
 export function createSessionHarness(options = {}) {
@@ -69,30 +69,30 @@ export function createSessionHarness(options = {}) {
   addCleanup(close);
 
   /** Runs the engine's threads and the app's promises until neither has work left. */
-  async function settle() {
-    for (let idleRoundCount = 0; idleRoundCount < 2; idleRoundCount++) {
-      options.onSettleRound?.();
+  async function waitUntilIdle() {
+    for (let idlePollCount = 0; idlePollCount < 2; idlePollCount++) {
+      options.onIdlePoll?.();
       await waitForNextTask();
       hardware.nativeEngine.waitUntilIdle();
-      if (session.engine.pollEvents().length > 0) idleRoundCount = -1;
+      if (session.engine.pollEvents().length > 0) idlePollCount = -1;
     }
   }
 
-  /** Settles repeatedly until `condition` is true. No audio is processed. */
-  async function settleUntil(condition) {
-    for (let round = 0; !condition(); round++) {
-      if (round === MAX_SETTLE_ROUNDS) throw new Error(`condition stayed false: ${condition}`);
-      await settle();
+  /** Polls until `condition` is true. No audio is processed. */
+  async function waitUntil(condition) {
+    for (let pollCount = 0; !condition(); pollCount++) {
+      if (pollCount === MAX_POLL_COUNT) throw new Error(`condition stayed false: ${condition}`);
+      await waitUntilIdle();
     }
   }
 
   async function processFrames(frameCount) {
-    await settle();
+    await waitUntilIdle();
     for (let remaining = Math.round(frameCount); remaining > 0; remaining -= FRAMES_PER_POLL) {
       hardware.soundCard.processFrames(Math.min(remaining, FRAMES_PER_POLL));
-      if (session.engine.pollEvents().length > 0) await settle();
+      if (session.engine.pollEvents().length > 0) await waitUntilIdle();
     }
-    await settle();
+    await waitUntilIdle();
   }
 
   return {
@@ -101,29 +101,29 @@ export function createSessionHarness(options = {}) {
     session,
     system,
     close,
-    settle,
-    settleUntil,
+    waitUntilIdle,
+    waitUntil,
     processFrames,
     getProject: session.projectStore.getProject,
     getPrompt: () => session.prompts.getState().prompts.at(-1),
 
-    /** Settles until `promise` does, and returns it. No audio is processed. */
+    /** Polls until `promise` settles, and returns it. No audio is processed. */
     async finishTask(promise) {
       let isSettled = false;
       void Promise.allSettled([promise]).then(() => (isSettled = true));
-      await settleUntil(() => isSettled);
+      await waitUntil(() => isSettled);
       return promise;
     },
 
     /** Presses the action with this label in the prompt that is in view. */
     async answerPrompt(label, text = '') {
-      await settle();
+      await waitUntilIdle();
       const prompt = session.prompts.getState().prompts.at(-1);
       const actions = [...(prompt?.actions ?? []), prompt?.dismissAction];
       const action = actions.find((candidate) => candidate?.label === label);
       if (!action) throw new Error(`The prompt (${prompt?.title}) has no action ${label}`);
       action.onPress(text);
-      await settle();
+      await waitUntilIdle();
     },
 
     /** Makes the file picker return these bytes next. */
@@ -138,6 +138,6 @@ export function createSessionHarness(options = {}) {
 export async function startSessionHarness(options = {}) {
   const harness = createSessionHarness(options);
   await harness.finishTask(harness.session.start());
-  await harness.settle();
+  await harness.waitUntilIdle();
   return harness;
 }

@@ -76,11 +76,11 @@ export function getToneAmplitude(samples, frequencyHz, sampleRate = 48_000) {
 /** The frames that exceed `threshold` after at least `gapFrames` at or below it. */
 export function findAttackFrames(samples, threshold = 1e-4, gapFrames = 200) {
   const attackFrames = [];
-  let lastLoudFrame = -Infinity;
+  let lastFrameAboveThreshold = -Infinity;
   for (let frame = 0; frame < samples.length; frame++) {
     if (abs(samples[frame]) <= threshold) continue;
-    if (frame - lastLoudFrame > gapFrames) attackFrames.push(frame);
-    lastLoudFrame = frame;
+    if (frame - lastFrameAboveThreshold > gapFrames) attackFrames.push(frame);
+    lastFrameAboveThreshold = frame;
   }
   return attackFrames;
 }

@@ -27,10 +27,10 @@ async function playToBeat(page: Page, beat: number): Promise<void> {
   await page.evaluate(
     async ({ tick, indexes }) => {
       await preview.soundCard.setPaused(false);
-      for (let hasArrived = false; !hasArrived;) {
+      for (let hasReachedTick = false; !hasReachedTick;) {
         await new Promise((resolve) => setTimeout(resolve, 10));
         const snapshot = preview.session.engine.readSnapshot();
-        hasArrived = snapshot[indexes.isPlaying] === 1 && snapshot[indexes.tick] >= tick;
+        hasReachedTick = snapshot[indexes.isPlaying] === 1 && snapshot[indexes.tick] >= tick;
       }
       await preview.soundCard.setPaused(true);
     },
@@ -39,7 +39,7 @@ async function playToBeat(page: Page, beat: number): Promise<void> {
 }
 
 /** Software rendering of the rings delays the pause by whole bars, so they are hidden meanwhile. */
-async function playUnseenToBeat(page: Page, beat: number): Promise<void> {
+async function playHiddenToBeat(page: Page, beat: number): Promise<void> {
   await page.evaluate(() => preview.session.navigation.goToFace('projects'));
   await waitUntilStable(getButton(page, 'SAVE'));
   await playToBeat(page, beat);
@@ -64,22 +64,22 @@ const captureRecording: Scenario = async (page, capture) => {
   await playToBeat(page, -2.7);
   await capture('perform-count-in');
 
-  await playUnseenToBeat(page, 16.5);
+  await playHiddenToBeat(page, 16.5);
   await changeProject(page, { recordLengthBars: 1 });
   await sendToTrack(page, 1, 'padActivated');
-  await playUnseenToBeat(page, 25);
+  await playHiddenToBeat(page, 25);
   await getLoopPad(page, 2, 'playing').waitFor();
   await sendToTrack(page, 1, 'padActivated');
   await changeProject(page, { recordLengthBars: null });
   await sendToTrack(page, 2, 'padActivated');
-  await playUnseenToBeat(page, 37.2);
+  await playHiddenToBeat(page, 37.2);
   await capture('perform-recording');
 
   await changeProject(page, { recordLengthBars: 1 });
   await sendToTrack(page, 3, 'padActivated');
-  await playUnseenToBeat(page, 37.6);
+  await playHiddenToBeat(page, 37.6);
   await capture('perform-armed');
-  await playUnseenToBeat(page, 50);
+  await playHiddenToBeat(page, 50);
   await capture('perform-playing');
 
   await sendToTrack(page, 0, 'dubPressed');

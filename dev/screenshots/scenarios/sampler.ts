@@ -89,7 +89,7 @@ const captureAudioStatuses: Scenario = async (page, capture) => {
   }
 };
 
-const scenario: Scenario = async (page, capture) => {
+const captureSampler: Scenario = async (page, capture) => {
   await turnToFace(page, 'Sampler');
   await capture('sampler-empty');
   await captureChop(page, capture);
@@ -98,4 +98,4 @@ const scenario: Scenario = async (page, capture) => {
   await captureAudioStatuses(page, capture);
 };
 
-export default scenario;
+export default captureSampler;

@@ -1,7 +1,7 @@
 import { getButton, turnToFace } from '../../browser/previewPage';
 import type { Scenario } from '../scenario';
 
-const scenario: Scenario = async (page, capture) => {
+const captureTutorial: Scenario = async (page, capture) => {
   async function captureStep(title: string, stateName: string): Promise<void> {
     await page.getByRole('heading', { name: title }).waitFor();
     await page.getByTestId('spotlight').waitFor();
@@ -38,4 +38,4 @@ const scenario: Scenario = async (page, capture) => {
   await captureStep('Mix it', '8-master');
 };
 
-export default scenario;
+export default captureTutorial;

@@ -33,7 +33,7 @@ const DRAG_ACTIVATION_DISTANCE = 8;
 /** A drag that starts on any edge turns the box on the axis along which it first moves. */
 function useTurnGesture(props: EdgeHandleProps): PanGesture {
   const { faceId, neighbors, layout, onTurn } = props;
-  const { turn, progress, settleTurn } = props.rotation;
+  const { turn, progress, animateTurnEnd } = props.rotation;
   const origin = useSharedValue({ x: 0, y: 0 });
   const isVertical = useSharedValue(false);
   const size = { width: layout.width * layout.scale, height: layout.height * layout.scale };
@@ -60,7 +60,7 @@ function useTurnGesture(props: EdgeHandleProps): PanGesture {
       const fingerVelocity = isVertical.get() ? event.velocityY : event.velocityX;
       const velocity = convertDragToProgress(edge, fingerVelocity, size);
       const isCompleted = isSuccessful && shouldCompleteTurn(progress.get(), velocity);
-      settleTurn(isCompleted, velocity);
+      animateTurnEnd(isCompleted, velocity);
       if (isCompleted) scheduleOnRN(onTurn, toFaceId);
     });
 }

@@ -22,22 +22,22 @@ export type Rotation = {
   /** The turn is shown as a cross-fade. */
   isMotionReduced: boolean;
   /** UI thread only. Completes or reverts the turn; `velocity` is in turns per second. */
-  settleTurn: (isCompleted: boolean, velocity: number) => void;
+  animateTurnEnd: (isCompleted: boolean, velocity: number) => void;
 };
 
 const SPRING = { stiffness: 190, damping: 22, mass: 1, energyThreshold: 2e-5 };
 const CROSS_FADE = { duration: 200, reduceMotion: ReduceMotion.Never };
 
-function turnToFace({ turn, progress, settleTurn }: Rotation, faceId: FaceId): void {
+function turnToFace({ turn, progress, animateTurnEnd }: Rotation, faceId: FaceId): void {
   'worklet';
   const { fromFaceId, toFaceId } = turn.get();
-  if (faceId === fromFaceId) return settleTurn(false, 0);
+  if (faceId === fromFaceId) return animateTurnEnd(false, 0);
   if (faceId !== toFaceId) {
     const startFaceId = toFaceId ?? fromFaceId;
     progress.set(0);
     turn.set({ fromFaceId: startFaceId, toFaceId: faceId, edge: getTurnEdge(startFaceId, faceId) });
   }
-  settleTurn(true, 0);
+  animateTurnEnd(true, 0);
 }
 
 /** Keeps the box turned to the session's face. The animation runs on the UI thread. */
@@ -53,7 +53,7 @@ export function useRotation(): Rotation {
   });
 
   const rotation = useMemo((): Rotation => {
-    function settleTurn(isCompleted: boolean, velocity: number): void {
+    function animateTurnEnd(isCompleted: boolean, velocity: number): void {
       'worklet';
       const { fromFaceId, toFaceId, edge } = turn.get();
       if (toFaceId === null) return;
@@ -68,7 +68,7 @@ export function useRotation(): Rotation {
           : withSpring(Number(isCompleted), { ...SPRING, velocity }, finishTurn),
       );
     }
-    return { turn, progress, isMotionReduced, settleTurn };
+    return { turn, progress, isMotionReduced, animateTurnEnd };
   }, [turn, progress, isMotionReduced, playHapticTick]);
 
   useEffect(

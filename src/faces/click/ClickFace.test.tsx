@@ -15,9 +15,9 @@ test.each([
 ])('typing %j sets the tempo to %d', async (text, expectedBpm) => {
   const app = await openClickFace();
 
-  await app.press('Type Tempo');
+  await app.pressControl('Type Tempo');
   fireEvent.changeText(screen.getByLabelText('BPM'), text);
-  await app.press('SET');
+  await app.pressControl('SET');
 
   expect(app.getProject().bpm).toBe(expectedBpm);
 });
@@ -27,7 +27,7 @@ test('one undo reverts a whole drag of the tempo dial', async () => {
   dragControl('Tempo', [21, 21]);
   const draggedBpm = app.getProject().bpm;
 
-  await app.press('Undo');
+  await app.pressControl('Undo');
 
   expect([draggedBpm, app.getProject().bpm]).toEqual([140, 120]);
 });
@@ -47,7 +47,7 @@ test('the signature is locked during a take', async () => {
   const app = await openClickFace();
   act(() => void app.session.takes.beginTake());
 
-  await app.press('3/4', 'radio');
+  await app.pressControl('3/4', 'radio');
 
   expect(app.getProject().timeSignature).toBe('4/4');
   expect(app.toasts.at(-1).message).toMatch(/locked during a take/);
@@ -56,7 +56,7 @@ test('the signature is locked during a take', async () => {
 test('switching TO MASTER off explains the guide click', async () => {
   const app = await openClickFace();
 
-  await app.press('TO MASTER', 'switch');
+  await app.pressControl('TO MASTER', 'switch');
 
   expect(screen.getByText(/stays out of the mix/)).toBeOnTheScreen();
 });

@@ -35,7 +35,7 @@ type Notice = { icon: IconName; text: string; color: string };
 const NOTICES = {
   stopped: { icon: 'warning', text: 'NO SOUND · TAP TO TRY AGAIN', color: colors.armed },
   locked: { icon: 'lock', text: 'MICROPHONE LOCKED · TAP TO ALLOW', color: colors.armed },
-  unasked: { icon: 'microphone', text: 'TAP TO SEE THE LEVEL', color: colors.displayText },
+  undetermined: { icon: 'microphone', text: 'TAP TO SEE THE LEVEL', color: colors.displayText },
   closed: { icon: 'warning', text: 'NO INPUT · TAP TO TRY AGAIN', color: colors.armed },
 } satisfies Record<string, Notice>;
 
@@ -43,7 +43,7 @@ const NOTICES = {
 function getNotice({ status, permission, isInputOpen }: DeviceState): Notice | null {
   if (status === 'failed' || status === 'interrupted') return NOTICES.stopped;
   if (permission === 'denied') return NOTICES.locked;
-  if (permission === 'undetermined') return NOTICES.unasked;
+  if (permission === 'undetermined') return NOTICES.undetermined;
   return status === 'running' && !isInputOpen ? NOTICES.closed : null;
 }
 

@@ -22,7 +22,7 @@ async function openFace(options) {
 test('a tap on the meter asks for the microphone', async () => {
   const app = await openFace({ system: { permission: 'undetermined' } });
 
-  await app.press(/^Input, .*TAP TO SEE THE LEVEL/);
+  await app.pressControl(/^Input, .*TAP TO SEE THE LEVEL/);
 
   expect(app.session.device.getState().isInputOpen).toBe(true);
 });
@@ -31,8 +31,8 @@ test('MONITOR with IN 2 plays the second input on both sides', async () => {
   const input = (_frame, channelIndex) => [0.25, 0.5][channelIndex];
   const app = await openFace({ route: INTERFACE_ROUTE, input });
 
-  await app.press('IN 2', 'radio');
-  await app.press('MONITOR', 'switch');
+  await app.pressControl('IN 2', 'radio');
+  await app.pressControl('MONITOR', 'switch');
   await app.processFrames(9600);
 
   const peaks = [0, 1].map((channelIndex) => getPeak(app.getOutput(8000, 9000, channelIndex)));
@@ -50,7 +50,7 @@ test('MEASURE replaces the reported latency', async () => {
   const app = await openFace({ reportedRoundTripFrames: 480, loopbackFrames: 2400 });
   expect(getButton('Latency, 10.0 ms')).toBeOnTheScreen();
 
-  await app.press('MEASURE');
+  await app.pressControl('MEASURE');
   await app.processFrames(53_000);
 
   expect(getButton('Latency, 50.0 ms')).toBeOnTheScreen();
@@ -59,11 +59,11 @@ test('MEASURE replaces the reported latency', async () => {
 test('the latency can be typed and reset', async () => {
   const app = await openFace({ reportedRoundTripFrames: 480 });
 
-  await app.press('Latency, 10.0 ms');
+  await app.pressControl('Latency, 10.0 ms');
   fireEvent.changeText(screen.getByDisplayValue('10.0'), '12,5');
-  await app.press('SET');
-  await app.press('Latency, 12.5 ms');
-  await app.press('RESET');
+  await app.pressControl('SET');
+  await app.pressControl('Latency, 12.5 ms');
+  await app.pressControl('RESET');
 
   expect(getButton('Latency, 10.0 ms')).toBeOnTheScreen();
 });
@@ -87,10 +87,10 @@ test('on Android only the clock is offered, and the audio toggle says why', asyn
 test('with both toggles off a Mac receives neither clock nor audio', async () => {
   const app = await openFace({ route: COMPUTER_ROUTE, host: MAC });
 
-  await app.press('MIDI CLOCK OUT', 'switch');
-  await app.press('AUDIO TO COMPUTER', 'switch');
+  await app.pressControl('MIDI CLOCK OUT', 'switch');
+  await app.pressControl('AUDIO TO COMPUTER', 'switch');
   await app.processFrames(4800);
-  await app.press('Play');
+  await app.pressControl('Play');
   await app.processFrames(24_000);
 
   expect(readMidiMessages(app.nativeEngine)).toEqual([]);

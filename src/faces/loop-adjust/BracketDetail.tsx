@@ -31,7 +31,7 @@ function useScrollGesture(bracket: BracketName, sample: number): PanGesture {
   const startSampleRef = useRef(0);
   const beginDrag = useStableCallback(() => void (startSampleRef.current = sample));
   const updateDrag = useStableCallback(({ translationX }: { translationX: number }) =>
-    loopAdjust.placeBracket(bracket, startSampleRef.current - translationX / POINTS_PER_SAMPLE),
+    loopAdjust.setBracketSample(bracket, startSampleRef.current - translationX / POINTS_PER_SAMPLE),
   );
   return useMemo(
     () =>

@@ -18,7 +18,7 @@ const createSilence = (frameCount) => [new Float32Array(frameCount)];
 test('reaches one sample of a 64-bar take by zooming and dragging', async () => {
   const targetSample = 4_321_987;
   const app = await renderLoopAdjust({ barCount: 64, createChannels: createSilence });
-  await app.press('OFF', 'radio');
+  await app.pressControl('OFF', 'radio');
   const width = getBracketX('Loop end');
 
   // A finger lands on whole points. Each pinch zooms tenfold around the bracket.
@@ -29,7 +29,7 @@ test('reaches one sample of a 64-bar take by zooming and dragging', async () => 
     drag.release();
     const pinch = { focalX: getBracketX('Loop start'), scaleChange: 10 };
     act(() => getByGestureTestId('Loop waveform pinch').handlers.onChange(pinch));
-    await app.settle();
+    await app.waitUntilIdle();
   }
 
   expect(app.getProject().tracks[0].loop.trimStartSample).toBe(targetSample);
@@ -47,13 +47,13 @@ test('scrolls a detail display by single samples, whatever the snap', async () =
 
 test('repeats a held nudge button, as one undo step', async () => {
   const app = await renderLoopAdjust();
-  await app.press('OFF', 'radio');
+  await app.pressControl('OFF', 'radio');
 
   const release = touchButton('Move start later');
   act(() => jest.advanceTimersByTime(REPEAT_DELAY_MS + 3 * REPEAT_INTERVAL_MS));
   release();
   const heldSample = getBracketSample('Loop start');
-  await app.press('Undo');
+  await app.pressControl('Undo');
 
   expect([heldSample, getBracketSample('Loop start')]).toEqual([5, 0]);
 });
@@ -73,8 +73,8 @@ test('offers TO PAD only for a region of at most 60 s', async () => {
   const app = await renderLoopAdjust({ barCount: 31, createChannels: createSilence });
   expect(getButton('TO PAD')).toBeDisabled();
 
-  await app.press('BAR', 'radio');
-  await app.press('Move end earlier');
+  await app.pressControl('BAR', 'radio');
+  await app.pressControl('Move end earlier');
 
   expect(getButton('TO PAD')).toBeEnabled();
 });
@@ -82,7 +82,7 @@ test('offers TO PAD only for a region of at most 60 s', async () => {
 test('says that the loop is empty after its take is undone', async () => {
   const app = await renderLoopAdjust();
 
-  await app.press('Undo');
+  await app.pressControl('Undo');
 
   expect(screen.getByText('This loop is empty')).toBeOnTheScreen();
   expect(getButton('PLAY LOOP')).toBeDisabled();

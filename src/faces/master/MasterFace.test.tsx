@@ -12,17 +12,17 @@ async function openMasterFace() {
 }
 
 async function typeGain(app, label, gainDb) {
-  await app.press(`Type ${label}`);
+  await app.pressControl(`Type ${label}`);
   fireEvent.changeText(screen.getByLabelText('dB'), String(gainDb));
-  await app.press('SET');
+  await app.pressControl('SET');
 }
 
 async function measureFirstStepDb(app) {
   await app.processFrames(STEP_FRAMES);
   const startFrame = app.soundCard.getFrame();
-  await app.press('Play');
+  await app.pressControl('Play');
   await app.processFrames(STEP_FRAMES / 2);
-  await app.press('Stop');
+  await app.pressControl('Stop');
   return convertGainToDb(getPeak(app.soundCard.getOutput(startFrame)));
 }
 
@@ -43,7 +43,7 @@ test('the limiter light reports an overloaded mix', async () => {
   await typeGain(app, 'Volume', 6);
   await typeGain(app, 'Click', 6);
 
-  await app.press('Play');
+  await app.pressControl('Play');
   await app.processFrames(1000);
 
   expect(screen.getByLabelText('Limiter, active')).toBeOnTheScreen();

@@ -10,8 +10,8 @@ import { getPeak } from '../../../test/support/signals';
 /** Records one bar after the count-in and returns just after its end. */
 async function renderWithLoop(options) {
   const app = await renderLooperApp(options);
-  await app.press('LENGTH');
-  await app.press('Loop 1, empty');
+  await app.pressControl('LENGTH');
+  await app.pressControl('Loop 1, empty');
   await app.processFrames(2 * BAR_FRAMES + 2000);
   return app;
 }
@@ -19,7 +19,7 @@ async function renderWithLoop(options) {
 test('counts down to the take, then counts its bars and beats', async () => {
   const app = await renderLooperApp();
 
-  await app.press('Loop 1, empty');
+  await app.pressControl('Loop 1, empty');
   await app.processFrames(2.5 * BEAT_FRAMES);
   expect(screen.getByText('IN 2 BEATS')).toBeOnTheScreen();
 
@@ -39,9 +39,9 @@ test('clears a loop after a double tap and a confirmation', async () => {
   const app = await renderWithLoop();
 
   touchButton('Loop 1, playing')();
-  await app.settle();
+  await app.waitUntilIdle();
   touchButton('Loop 1, muted')();
-  await app.press('CLEAR');
+  await app.pressControl('CLEAR');
 
   expect(getButton('Loop 1, empty')).toBeOnTheScreen();
 });
@@ -60,11 +60,11 @@ test('opens Loop-Adjust by screen reader', async () => {
 test('shows an overdub on the pad until DUB is pressed again', async () => {
   const app = await renderWithLoop();
 
-  await app.press('DUB loop 1');
+  await app.pressControl('DUB loop 1');
   await app.processFrames(BEAT_FRAMES);
   expect(getButton('Loop 1, overdubbing')).toBeOnTheScreen();
 
-  await app.press('DUB loop 1');
+  await app.pressControl('DUB loop 1');
   expect(getButton('Loop 1, playing')).toBeOnTheScreen();
 });
 
@@ -81,7 +81,7 @@ test('shows locked pads while the denied microphone is a source', async () => {
   const app = await renderLooperApp({ system: { permission: 'denied' } });
   expect(getButton('Loop 1, locked')).toBeOnTheScreen();
 
-  await app.press('PADS', 'radio');
+  await app.pressControl('PADS', 'radio');
 
   expect(getButton('Loop 1, empty')).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ test('shows locked pads while the denied microphone is a source', async () => {
 test('asks for the microphone on a tap on the meter', async () => {
   const app = await renderLooperApp({ system: { permission: 'undetermined' } });
 
-  await app.press('INPUT');
+  await app.pressControl('INPUT');
 
   expect(app.session.device.getState().isInputOpen).toBe(true);
 });
@@ -113,7 +113,7 @@ test('commits nothing between two beats while a loop plays and another records',
       </Profiler>
     ),
   });
-  await app.press('Loop 2, empty');
+  await app.pressControl('Loop 2, empty');
   await app.processFrames(BAR_FRAMES);
   onRender.mockClear();
 

@@ -21,12 +21,12 @@ const SAVE_FAILURE_TEXTS = {
   error: 'Not saved yet. Trying again…',
 };
 
-const subscribeToNothing = () => (): void => {};
+const createNoopSubscription = () => (): void => {};
 
 /** An autosave changes the list, and must not cause a render while another face is played. */
 function useVisibleLibraryState(): LibraryState {
   const { library } = useSession();
-  const subscribe = useIsFaceVisible() ? library.subscribe : subscribeToNothing;
+  const subscribe = useIsFaceVisible() ? library.subscribe : createNoopSubscription;
   return useSyncExternalStore(subscribe, library.getState);
 }
 

@@ -19,7 +19,9 @@ function countSounds({ tracks, sources }: Project): number {
 
 /** What the player should know before exporting `project` by `plan`, most important first. */
 export function getExportNotes(kind: ExportKind, project: Project, plan: ExportPlan): string[] {
-  const hasKeptTempo = plan.project.tracks.some(({ loop }) => loop && loop.bpm !== project.bpm);
+  const hasUnstretchedLoop = plan.project.tracks.some(
+    ({ loop }) => loop && loop.bpm !== project.bpm,
+  );
   const notes = [
     plan.fileByteCount > MAX_FILE_BYTE_COUNT &&
       `That is over the limit of ${formatByteCount(MAX_FILE_BYTE_COUNT)}. Choose fewer repeats.`,
@@ -27,7 +29,7 @@ export function getExportNotes(kind: ExportKind, project: Project, plan: ExportP
     kind === 'stems' &&
       !project.pattern?.hits.length &&
       'The sampler stem will be silent, because there is no pattern.',
-    kind === 'stems' && hasKeptTempo && 'A loop kept at another tempo will not fit the grid.',
+    kind === 'stems' && hasUnstretchedLoop && 'A loop kept at another tempo will not fit the grid.',
     kind === 'mix' &&
       isMixSilent(plan.project) &&
       'The mix will be silent: nothing is switched on.',

@@ -16,7 +16,7 @@ const SLICE_FRAMES = 12_000;
 async function openWithSlices(options) {
   const app = await openSamplerFace(options);
   await app.importSamples(createToneSequence(SLICE_FRAMES));
-  await app.press('CHOP');
+  await app.pressControl('CHOP');
   return app;
 }
 
@@ -75,7 +75,7 @@ describe('rendering', () => {
     const app = await openWithSlices();
     dragControl('Pitch', [20]);
 
-    const names = await findRenderedControls(() => app.press('Pad A2, sound.wav'));
+    const names = await findRenderedControls(() => app.pressControl('Pad A2, sound.wav'));
 
     expect(names).toEqual(['Sample start', 'Sample end', 'Pitch', 'Type Pitch']);
   });
@@ -102,7 +102,7 @@ describe('the display', () => {
 
   test("a drag on a bracket's tab trims only the selected slice", async () => {
     const app = await openWithSlices();
-    await app.press('Pad A2, sound.wav');
+    await app.pressControl('Pad A2, sound.wav');
 
     dragWaveform('Sample start', 60);
 
@@ -125,7 +125,7 @@ describe('the display', () => {
 test('a pad is lit while the pattern plays it', async () => {
   const app = await openWithSlices();
   act(() => app.session.projectStore.applyEdit((project) => addPatternHit(project, 2, 0)));
-  await app.press('Play');
+  await app.pressControl('Play');
 
   await app.processFrames(SLICE_FRAMES / 2);
   await app.advanceTime(200);
@@ -139,14 +139,14 @@ test('a pad is lit while the pattern plays it', async () => {
 test('bank B has its own pads', async () => {
   const app = await openWithSlices();
 
-  await app.press('B', 'radio');
+  await app.pressControl('B', 'radio');
 
   expect(screen.getAllByRole('button', { name: /^Pad B\d, empty$/ })).toHaveLength(8);
 });
 
 test('a gate pad sounds from touch-down to release', async () => {
   const app = await openWithSlices();
-  await app.press('MODE');
+  await app.pressControl('MODE');
   const startFrame = app.getFrame();
 
   fireEvent(getButton('Pad A1, sound.wav'), 'pressIn');

@@ -3,7 +3,7 @@ import type { SessionCore } from '../sessionCore';
 import { createDeviceStore, type DeviceStore } from './deviceStore';
 import { createHost } from './host';
 import { createLatency, type Latency } from './latency';
-import { followLifecycle } from './lifecycle';
+import { subscribeToLifecycle } from './lifecycle';
 import { createMicrophone, type Microphone } from './microphone';
 import { showDeviceNotices } from './notices';
 import { canFeedBack } from './routeRules';
@@ -58,7 +58,7 @@ export function createDevice(core: SessionCore): Device {
 
   syncRouting(core, store);
   showDeviceNotices(services, store);
-  followLifecycle(core, store, stream, microphone);
+  subscribeToLifecycle(core, store, stream, microphone);
   closeSignal.addEventListener(
     'abort',
     services.engineBinding.addDeviceListener(handleDeviceEvent),
@@ -66,7 +66,7 @@ export function createDevice(core: SessionCore): Device {
   engine.addListener('transportStarted', resumeStream);
   // A stream that stalled may have made the engine refuse edits.
   store.subscribe(({ status }, previous) => {
-    if (status !== previous.status) engineSync.synchronize();
+    if (status !== previous.status) engineSync.synchronizeEngine();
   });
 
   return {

@@ -67,7 +67,7 @@ export function createLatency(
       setRoundTripSeconds(seconds);
       return services.showToast(`Measured ${formatLatency(seconds)}`, 'done');
     }
-    const choice = await prompts.askChoice({
+    const choice = await prompts.requestChoice({
       caption: 'LATENCY',
       title: 'The test sound wasn’t heard',
       message: `${getMeasurementAdvice(route)} The latency is unchanged.`,

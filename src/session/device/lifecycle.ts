@@ -7,7 +7,7 @@ import type { Stream } from './stream';
 const BACKGROUND_STOP_DELAY_MS = 200;
 
 /** Stops the stream when the background does not need or allow it, and restarts it on return. */
-export function followLifecycle(
+export function subscribeToLifecycle(
   { services, engine, closeSignal }: SessionCore,
   store: DeviceStore,
   stream: Stream,

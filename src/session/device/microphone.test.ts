@@ -1,9 +1,9 @@
 import { startDeviceHarness } from '../../../test/support/deviceHarness';
 
-const UNASKED = { permission: 'undetermined' };
+const UNDETERMINED_PERMISSION = { permission: 'undetermined' };
 
 test('does not ask for the microphone at launch', async () => {
-  const harness = await startDeviceHarness({ system: UNASKED });
+  const harness = await startDeviceHarness({ system: UNDETERMINED_PERMISSION });
 
   expect(harness.system.getState().permission).toBe('undetermined');
   expect(harness.deviceCalls).toEqual(['startWithoutInput']);
@@ -14,16 +14,16 @@ test.each([
   ['monitoring', ({ session }) => session.device.setMonitoring(true)],
   ['MEASURE', ({ session }) => void session.device.measureLatency()],
 ])('asks for the microphone and opens the input on %s', async (_name, useInput) => {
-  const harness = await startDeviceHarness({ system: UNASKED });
+  const harness = await startDeviceHarness({ system: UNDETERMINED_PERMISSION });
 
   await useInput(harness);
-  await harness.settle();
+  await harness.waitUntilIdle();
 
   expect(harness.getDeviceState()).toMatchObject({ permission: 'granted', isInputOpen: true });
 });
 
 test('restarts the stream once for two simultaneous requests', async () => {
-  const { session, deviceCalls } = await startDeviceHarness({ system: UNASKED });
+  const { session, deviceCalls } = await startDeviceHarness({ system: UNDETERMINED_PERMISSION });
 
   const results = await Promise.all([session.device.openInput(), session.device.openInput()]);
 
@@ -32,7 +32,9 @@ test('restarts the stream once for two simultaneous requests', async () => {
 });
 
 test('does not arm a track when the microphone is refused', async () => {
-  const harness = await startDeviceHarness({ system: { ...UNASKED, permissionAnswer: 'denied' } });
+  const harness = await startDeviceHarness({
+    system: { ...UNDETERMINED_PERMISSION, permissionAnswer: 'denied' },
+  });
 
   await harness.armTrack();
 
@@ -60,7 +62,7 @@ test('opens the input on return from the settings', async () => {
 
 test('keeps playing under Android’s permission dialog', async () => {
   const harness = await startDeviceHarness({
-    system: { ...UNASKED, supportsBackgroundAudio: false },
+    system: { ...UNDETERMINED_PERMISSION, supportsBackgroundAudio: false },
   });
   await harness.startPlayback();
 

@@ -40,7 +40,7 @@ export function createMicrophone(
   async function showLockedPrompt(): Promise<void> {
     if (isLockedPromptOpen) return;
     isLockedPromptOpen = true;
-    const choice = await prompts.askChoice({
+    const choice = await prompts.requestChoice({
       title: 'The microphone is locked',
       message: 'Allow it in Settings to record. You can still play, import and export.',
       choices: [{ label: 'OPEN SETTINGS', icon: 'lock', value: 'settings', isPrimary: true }],

@@ -43,7 +43,7 @@ describe('a route change', () => {
     changeRoute = () => harness.device.setState({ route: INTERFACE_ROUTE });
 
     harness.device.setState({ route: SPEAKER_ROUTE });
-    await harness.settleUntil(() => harness.getDeviceState().status === 'running');
+    await harness.waitUntil(() => harness.getDeviceState().status === 'running');
 
     expect(harness.getDeviceState().route).toBe(INTERFACE_ROUTE);
     expect(maxRunningCount).toBe(1);
@@ -162,7 +162,7 @@ describe('an interruption', () => {
     harness.device.emitEvent({ type: 'interrupted' });
 
     pressControl(harness.session);
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect(harness.isStreamOpen()).toBe(true);
   });

@@ -32,7 +32,7 @@ async function assignPad(harness, padIndex, audioId) {
   harness.session.projectStore.applyEdit((project) =>
     assignSource(project, padIndex, createSampleSource(audioFile, 'file', null), 0),
   );
-  await harness.settle();
+  await harness.waitUntilIdle();
 }
 
 async function assignTone(harness, padIndex, audioId) {
@@ -73,7 +73,7 @@ test('redo loads the audio again', async () => {
   harness.session.projectStore.undoEdit();
 
   harness.session.projectStore.redoEdit();
-  await harness.settle();
+  await harness.waitUntilIdle();
 
   expect(await measurePadTone(harness, 0)).toBeCloseTo(0.5, 2);
 });
@@ -93,8 +93,8 @@ test('a pad keeps its pitch when the device changes to 44.1 kHz', async () => {
   await assignTone(harness, 0, 'tone');
 
   harness.device.setState(({ route }) => ({ route: { ...route, sampleRate: 44_100 } }));
-  await harness.settleUntil(() => harness.soundCard.getStream()?.sampleRate === 44_100);
-  await harness.settle();
+  await harness.waitUntil(() => harness.soundCard.getStream()?.sampleRate === 44_100);
+  await harness.waitUntilIdle();
 
   expect(await measurePadTone(harness, 0, 44_100)).toBeCloseTo(0.5, 2);
 });
@@ -118,7 +118,7 @@ test('an edit that a full queue refuses reaches the engine when the stream resta
   const { engine, projectStore } = harness.session;
   for (let count = 0; count < 1024; count++) engine.setParam({ param: 'clickGainDb', value: 0 });
   projectStore.applyEdit((project) => ({ ...project, bpm: 90 }));
-  await harness.settle();
+  await harness.waitUntilIdle();
 
   harness.device.setState({ route: SPEAKER_ROUTE });
   await harness.processFrames(256);

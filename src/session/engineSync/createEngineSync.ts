@@ -13,7 +13,7 @@ export type EngineSync = {
   /** The open project without the loops and sources whose audio is not loaded. */
   getPlayingProject(): Project;
   /** Sends what the engine lacks. Every change of the project calls this. */
-  synchronize(): void;
+  synchronizeEngine(): void;
   /**
    * Loads the audio of `project`, which need not be the open one, and keeps it loaded while `action`
    * runs. Audio that fails to load has the status "failed". Rejects with the code "cancelled" when
@@ -64,10 +64,10 @@ export function createEngineSync(
     audioCache.retainOnly(new Set(projects.flatMap(getAudioRequests).map((item) => item.audioId)));
   }
 
-  function synchronize(): void {
+  function synchronizeEngine(): void {
     for (const request of getAudioRequests(projectStore.getProject())) {
       if (!audioCache.getState()[request.audioId]) {
-        void audioCache.requestAudio(request).then(synchronize);
+        void audioCache.requestAudio(request).then(synchronizeEngine);
       }
     }
     sendChanges();
@@ -93,27 +93,27 @@ export function createEngineSync(
       requests.map(async (request, index) => {
         await audioCache.requestAudio(request, (progress) => reportProgress(index, progress));
         reportProgress(index, 1);
-        synchronize();
+        synchronizeEngine();
       }),
     );
   }
 
-  projectStore.subscribe(synchronize);
+  projectStore.subscribe(synchronizeEngine);
   engine.addListener('sampleRateChanged', () => {
     audioCache.retainOnly(new Set());
     playingProject = null;
     sentEntries = [];
-    synchronize();
+    synchronizeEngine();
   });
   // The refused message may have been any batch, so the next one holds the whole project.
   engine.addListener('error', ({ code }) => {
     if (code === 'queueFull') sentEntries = [];
   });
-  synchronize();
+  synchronizeEngine();
 
   return {
     getPlayingProject: () => playingProject ?? projectStore.getProject(),
-    synchronize,
+    synchronizeEngine,
     async runWithAudio(project, { signal, onProgress }, action) {
       retainedProjects.push(project);
       try {

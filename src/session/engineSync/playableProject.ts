@@ -28,8 +28,8 @@ export function getPlayableProject(
   function getPlayableLoop(loop: Loop, trackIndex: number): Loop | null {
     const status = getStatus(loop);
     const readyLoop = status === 'ready' ? loop : null;
-    const keepsPlayingVersion = isStretchPending || status === 'loading';
-    return (keepsPlayingVersion ? getPlayingVersion(loop, trackIndex) : null) ?? readyLoop;
+    const usesPlayingVersion = isStretchPending || status === 'loading';
+    return (usesPlayingVersion ? getPlayingVersion(loop, trackIndex) : null) ?? readyLoop;
   }
 
   return {

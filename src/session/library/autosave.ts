@@ -96,7 +96,7 @@ export function createAutosave(core: SessionCore, library: LibraryStore): Autosa
     scheduleSave();
   }
 
-  async function save(): Promise<void> {
+  async function savePendingChanges(): Promise<void> {
     throwIfCancelled(closeSignal);
     cancelTimer();
     const adoptedManifestPaths = [...manifestPaths];
@@ -110,20 +110,20 @@ export function createAutosave(core: SessionCore, library: LibraryStore): Autosa
     await deleteManifests(adoptedManifestPaths);
   }
 
-  const saveNow = (): Promise<void> => mutex.runExclusive(save);
+  const saveNow = (): Promise<void> => mutex.runExclusive(savePendingChanges);
 
   function requestSave(): void {
     void Promise.allSettled([saveNow()]);
   }
 
-  function rememberProject(lastProjectId: string): void {
+  function storeLastProjectId(lastProjectId: string): void {
     if (lastProjectId !== settings.getState().lastProjectId) settings.setState({ lastProjectId });
   }
 
   projectStore.subscribe(({ project }) => {
     if (!openProject || project === openProject.project) return;
     updateOpenProject({ project, updatedAt: Date.now(), isListed: true });
-    rememberProject(project.id);
+    storeLastProjectId(project.id);
   });
   settings.subscribe(requestSave);
   const removeLifecycleListener = services.lifecycle.addListener((isForeground) => {
@@ -149,7 +149,7 @@ export function createAutosave(core: SessionCore, library: LibraryStore): Autosa
       openProject = storedProject;
       savedProject = isAlreadyStored ? storedProject : null;
       manifestPaths.clear();
-      rememberProject(id);
+      storeLastProjectId(id);
     },
     getOpenProject: () => openProject,
     isStored,

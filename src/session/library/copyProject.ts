@@ -6,7 +6,7 @@ import type { StoredProject } from '../../storage/encodeProject';
 import { assertFreeStorage, writeDirectory } from '../../storage/files';
 import { getAudioFilePath, getProjectDirectory } from '../../storage/paths';
 import { findAudioFiles, sumByteCounts } from '../../storage/projectFiles';
-import { askProjectName } from './editProject';
+import { promptForProjectName } from './editProject';
 import type { LibraryContext } from './libraryContext';
 import { createIdentity } from './openProject';
 
@@ -80,7 +80,7 @@ async function continueInCopy(context: LibraryContext, task: Task, name: string)
 
 export async function saveProjectAs(context: LibraryContext): Promise<void> {
   const { name: currentName } = context.projectStore.getProject();
-  const name = await askProjectName(context, {
+  const name = await promptForProjectName(context, {
     caption: 'SAVE AS',
     title: 'Continue in a copy',
     initialText: createCopyName(currentName, context.library.getNames()),

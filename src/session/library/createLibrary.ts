@@ -41,7 +41,7 @@ export type Library = StoreApi<LibraryState> & {
   restoreProject(): Promise<void>;
 };
 
-const DATABASE_LOST_TEXT = {
+const DATABASE_MISSING_TEXT = {
   title: 'The project list was lost',
   message: 'The recordings are still on this phone. RESTORE brings back a project from a backup.',
 };
@@ -55,7 +55,7 @@ async function connectLibrary(core: SessionCore, parts: LibraryParts): Promise<L
   const projects = await repository.listProjects();
   if (!settings && (await retainExistingDirectories(fileSystem)) > 0) {
     await retainDatabaseCopy(fileSystem).catch(logError);
-    void core.prompts.showMessage(DATABASE_LOST_TEXT);
+    void core.prompts.showMessage(DATABASE_MISSING_TEXT);
   }
 
   parts.library.setState({ projects });

@@ -8,14 +8,14 @@ import {
 import { getProjectDirectory } from '../../storage/paths';
 import type { PromptText } from '../prompts';
 import type { LibraryContext } from './libraryContext';
-import { enterNewProject } from './openProject';
+import { activateNewProject } from './openProject';
 
 /** Resolves with a valid name, or with null when dismissed. */
-export async function askProjectName(
+export async function promptForProjectName(
   { prompts }: LibraryContext,
   { initialText, ...prompt }: PromptText & { initialText: string; submitLabel: string },
 ): Promise<string | null> {
-  const text = await prompts.askText({
+  const text = await prompts.requestText({
     ...prompt,
     field: { label: 'Name', initialText, keyboard: 'text', getError: getProjectNameError },
   });
@@ -48,7 +48,7 @@ export async function saveProject(context: LibraryContext): Promise<void> {
   autosave.markListed();
   autosave.requestSave();
   const chosenName = isUntitled(currentName)
-    ? await askProjectName(context, {
+    ? await promptForProjectName(context, {
         caption: 'SAVE',
         title: 'Name this project',
         initialText: currentName,
@@ -68,7 +68,7 @@ function getListedName({ library }: LibraryContext, projectId: string): string |
 export async function renameProject(context: LibraryContext, projectId: string): Promise<void> {
   const currentName = getListedName(context, projectId);
   if (currentName === undefined) return;
-  const name = await askProjectName(context, {
+  const name = await promptForProjectName(context, {
     caption: 'RENAME',
     title: `Rename “${currentName}”`,
     initialText: currentName,
@@ -88,7 +88,7 @@ async function removeProject(context: LibraryContext, projectId: string): Promis
     // If the deletion then fails, the project that remains is complete.
     await Promise.allSettled([autosave.saveNow()]);
     const otherProjects = library.getState().projects.filter(({ id }) => id !== projectId);
-    await enterNewProject(
+    await activateNewProject(
       context,
       otherProjects.map(({ name }) => name),
     );
@@ -108,7 +108,7 @@ export async function discardProject(context: LibraryContext, projectId: string)
 export async function deleteProject(context: LibraryContext, projectId: string): Promise<void> {
   const name = getListedName(context, projectId);
   if (name === undefined) return;
-  const isConfirmed = await context.prompts.askChoice({
+  const isConfirmed = await context.prompts.requestChoice({
     caption: 'DELETE',
     title: `Delete “${name}”?`,
     message: 'Its loops and samples are removed from this phone. This cannot be undone.',

@@ -6,7 +6,7 @@ import type { StoredProject } from '../../storage/encodeProject';
 import {
   getManifestTakeIds,
   listFileNames,
-  removeAbandonedProjects,
+  removeOrphanedProjects,
   removeUnreferencedFiles,
 } from '../../storage/projectFiles';
 import type { EditHistory } from '../projectStore';
@@ -22,7 +22,7 @@ export function createIdentity(
 }
 
 /** Resolves with false when the project cannot be saved and the player chooses to stay in it. */
-async function leaveProject({
+async function saveBeforeSwitch({
   takes,
   autosave,
   prompts,
@@ -37,7 +37,7 @@ async function leaveProject({
     return true;
   } catch (error) {
     if (!autosave.hasUnsavedChanges() || !autosave.getOpenProject()?.isListed) return true;
-    const choice = await prompts.askChoice({
+    const choice = await prompts.requestChoice({
       caption: projectStore.getProject().name,
       title: 'The latest changes are not saved',
       message: describeError(error),
@@ -56,10 +56,10 @@ async function recoverAndCleanUp(context: LibraryContext, fileNames: string[]): 
   const { project, undoStack, redoStack } = projectStore.getState();
   const versions = [project, ...undoStack, ...redoStack];
   await removeUnreferencedFiles(services.fileSystem, project.id, fileNames, versions);
-  await removeAbandonedProjects(services.fileSystem, repository, project.id);
+  await removeOrphanedProjects(services.fileSystem, repository, project.id);
 }
 
-async function enterProject(
+async function activateProject(
   context: LibraryContext,
   storedProject: StoredProject,
   /** The project's files before it opens; null for a new project. */
@@ -73,10 +73,10 @@ async function enterProject(
 }
 
 /** Drops any unsaved changes of the open project. */
-export function enterNewProject(context: LibraryContext, usedNames: string[]): Promise<void> {
+export function activateNewProject(context: LibraryContext, usedNames: string[]): Promise<void> {
   const project = createProject(createIdentity(context, createUntitledName(usedNames)));
   const thumbnail = createClickThumbnail(project);
-  return enterProject(
+  return activateProject(
     context,
     { project, thumbnail, updatedAt: Date.now(), isListed: false },
     null,
@@ -86,8 +86,8 @@ export function enterNewProject(context: LibraryContext, usedNames: string[]): P
 /** Resolves with whether the project was opened. */
 export async function openNewProject(context: LibraryContext): Promise<boolean> {
   const isOpened = await context.runOperation('Could not start a new project', async () => {
-    if (!(await leaveProject(context))) return false;
-    await enterNewProject(context, context.library.getNames());
+    if (!(await saveBeforeSwitch(context))) return false;
+    await activateNewProject(context, context.library.getNames());
     return true;
   });
   return isOpened ?? false;
@@ -102,8 +102,8 @@ export async function openProject(
     if (context.isOpen(projectId)) return;
     const storedProject = await context.readProject(projectId);
     const fileNames = await listFileNames(context.services.fileSystem, projectId);
-    if (!(await leaveProject(context))) return;
-    await enterProject(context, storedProject, fileNames, history);
+    if (!(await saveBeforeSwitch(context))) return;
+    await activateProject(context, storedProject, fileNames, history);
   });
 }
 
@@ -114,8 +114,8 @@ export async function openLastProject(context: LibraryContext): Promise<void> {
     const storedProject = lastProjectId && (await context.repository.loadProject(lastProjectId));
     if (!storedProject) return;
     const fileNames = await listFileNames(context.services.fileSystem, lastProjectId);
-    await enterProject(context, storedProject, fileNames);
+    await activateProject(context, storedProject, fileNames);
   });
   if (!context.autosave.getOpenProject())
-    await enterNewProject(context, context.library.getNames());
+    await activateNewProject(context, context.library.getNames());
 }

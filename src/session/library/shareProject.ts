@@ -44,7 +44,7 @@ async function shareFile(
   } else {
     services.showToast(`${title} on Projects`, 'done');
     const choices = [{ label: 'SHARE', value: true, isPrimary: true }];
-    if (!(await prompts.askChoice({ faceId: 'projects', title, choices }))) return;
+    if (!(await prompts.requestChoice({ faceId: 'projects', title, choices }))) return;
   }
   try {
     await services.shareFile(file.path, file.mimeType);

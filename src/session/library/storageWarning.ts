@@ -40,7 +40,7 @@ export function createStorageWarning(core: SessionCore): StorageWarning {
     async confirmRecording() {
       await refreshFreeStorage();
       if (!isDue()) return true;
-      const choice = await prompts.askChoice({
+      const choice = await prompts.requestChoice({
         caption: `${formatByteCount(freeByteCount)} FREE`,
         title: 'Storage is almost full',
         message: 'If it runs out, the recording stops there and is kept.',

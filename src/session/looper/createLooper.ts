@@ -30,8 +30,8 @@ function createTrackActor(context: LooperContext, trackIndex: number): TrackActo
   takes.subscribe(({ activeTakeIds }) => {
     const takeId = getTakeId();
     if (takeId === null || activeTakeIds.includes(takeId)) return;
-    const isKept = getAudioFiles(projectStore.getProject()).some(({ id }) => id === takeId);
-    actor.send({ type: 'takeSettled', isPlaying: isKept && transport.isPlaying() });
+    const isInProject = getAudioFiles(projectStore.getProject()).some(({ id }) => id === takeId);
+    actor.send({ type: 'takeDeactivated', isPlaying: isInProject && transport.isPlaying() });
   });
   closeSignal.addEventListener('abort', () => actor.stop());
   return actor;

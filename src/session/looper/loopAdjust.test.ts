@@ -4,7 +4,7 @@ import {
   startLooperSession,
 } from '../../../test/support/looperSession';
 import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES } from '../../../test/support/loopProjects';
-import { playProject, relaunch, saveWithName } from '../../../test/support/projects';
+import { playProject, relaunchSession, saveWithName } from '../../../test/support/projects';
 import { getMaxDifference, getPeak } from '../../../test/support/signals';
 import { getTrim } from '../../domain/trim';
 
@@ -59,8 +59,8 @@ test('returns a snapped region to its recorded position at the next bar', async 
 test('continues the only free loop without a jump after release', async () => {
   const harness = await startAdjustingFreeLoop(100_000);
 
-  harness.loopAdjust.placeBracket('start', 1000);
-  harness.loopAdjust.placeBracket('end', 31_001);
+  harness.loopAdjust.setBracketSample('start', 1000);
+  harness.loopAdjust.setBracketSample('end', 31_001);
   await harness.processFrames(70_000);
   harness.loopAdjust.commitTrim();
   await playUntil(harness, 6 * BAR_FRAMES);
@@ -103,7 +103,7 @@ test.each([
   ['undo', (session) => session.history.undo()],
 ])('plays the full take in phase after %s', async (_, restoreTake) => {
   const harness = await startAdjusting();
-  harness.loopAdjust.placeBracket('end', 31_001);
+  harness.loopAdjust.setBracketSample('end', 31_001);
   harness.loopAdjust.commitTrim();
   await playUntil(harness, 4.25 * BAR_FRAMES);
 
@@ -119,7 +119,7 @@ test('drops a drag whose loop is undone', async () => {
 
   harness.session.history.undo();
   harness.session.history.redo();
-  await harness.settle();
+  await harness.waitUntilIdle();
   harness.loopAdjust.commitTrim();
 
   expect(getTrim(harness.getLoop(0))).toEqual({ start: 0, end: 2 * BAR_FRAMES });
@@ -127,13 +127,13 @@ test('drops a drag whose loop is undone', async () => {
 
 test('plays an unsnapped trim the same after a relaunch', async () => {
   const harness = await startAdjusting();
-  harness.loopAdjust.placeBracket('start', 12_345);
+  harness.loopAdjust.setBracketSample('start', 12_345);
   harness.loopAdjust.commitTrim();
   harness.session.transport.togglePlayback();
   const expected = await playProject(harness);
   await saveWithName(harness, 'Trimmed');
 
-  const actual = await playProject(await relaunch(harness));
+  const actual = await playProject(await relaunchSession(harness));
 
   expect(getPeak(expected)).toBeGreaterThan(0.1);
   expect(getMaxDifference(actual, expected)).toBe(0);
@@ -178,7 +178,7 @@ describe('PLAY LOOP', () => {
     harness.loopAdjust.toggleSolo();
 
     harness.device.setState({ isInterrupted: true });
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect(harness.loopAdjust.getState().isSoloed).toBe(false);
   });

@@ -35,7 +35,7 @@ export type LoopAdjust = StoreApi<LoopAdjustState> & {
   /** Moves a bracket to the snap position nearest to `sample`. */
   dragBracket(bracket: BracketName, sample: number): void;
   /** Moves a bracket to `sample`, whatever the snap mode. */
-  placeBracket(bracket: BracketName, sample: number): void;
+  setBracketSample(bracket: BracketName, sample: number): void;
   nudgeBracket(bracket: BracketName, direction: 1 | -1): void;
   /** Ends the gesture: all bracket moves since the last call become one undo step. */
   commitTrim(): void;
@@ -144,7 +144,7 @@ export function createLoopAdjust(context: LooperContext): LoopAdjust {
     setSnap: (snap) => store.setState({ snap }),
     dragBracket: (bracket, sample) =>
       previewTrim((loop, trim) => moveBracket(loop, trim, bracket, sample, getSnapGrid(loop))),
-    placeBracket: (bracket, sample) =>
+    setBracketSample: (bracket, sample) =>
       previewTrim((loop, trim) => moveBracket(loop, trim, bracket, sample, null)),
     nudgeBracket: (bracket, direction) =>
       previewTrim((loop, trim) => nudgeBracket(loop, trim, bracket, direction, getSnapGrid(loop))),

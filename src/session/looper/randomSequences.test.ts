@@ -11,7 +11,7 @@ import { getTrim } from '../../domain/trim';
 const INITIAL_BPM = 240;
 const ROUND_TRIP_FRAMES = 1500;
 /** Longer than the round trip, so that no take is left finishing. */
-const QUIET_FRAMES = 4000;
+const TAKE_FINISH_FRAMES = 4000;
 
 const ACTIONS = {
   async tapPad(harness, { trackIndex }) {
@@ -67,7 +67,7 @@ const stepArbitrary = fc.record({
   fraction: fc.integer({ min: 0, max: 1000 }).map((value) => value / 1000),
   isVariant: fc.boolean(),
   // Null leaves no time at all before the next action, not even to poll the engine.
-  frameCount: fc.constantFrom(null, 300, QUIET_FRAMES, 17_000, 45_000),
+  frameCount: fc.constantFrom(null, 300, TAKE_FINISH_FRAMES, 17_000, 45_000),
 });
 
 function expectValidLoops(project) {
@@ -106,12 +106,12 @@ function expectEngineAgrees(harness) {
   });
 }
 
-async function undoEverything(harness) {
+async function undoAllEdits(harness) {
   const { takes, projectStore, history } = harness.session;
   while (takes.getState().activeTakeIds.length + projectStore.getState().undoStack.length > 0) {
     history.undo();
   }
-  await harness.processFrames(QUIET_FRAMES);
+  await harness.processFrames(TAKE_FINISH_FRAMES);
 }
 
 async function runSequence(steps) {
@@ -130,7 +130,7 @@ async function runSequence(steps) {
     await harness.processFrames(1);
     expectEngineAgrees(harness);
   }
-  await undoEverything(harness);
+  await undoAllEdits(harness);
 
   expectEngineAgrees(harness);
   expect(harness.getProject()).toEqual(firstProject);

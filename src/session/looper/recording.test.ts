@@ -152,7 +152,7 @@ describe('microphone permission', () => {
 
     harness.tapPad(0);
     harness.tapPad(0);
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect(harness.getTrackStates()[0]).toBe('armed');
     expect(harness.session.takes.getState().activeTakeIds).toHaveLength(1);
@@ -162,7 +162,7 @@ describe('microphone permission', () => {
     const harness = await startLooperSession({ system: { permission: 'denied' } });
 
     harness.tapPad(0);
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect(harness.getTrackStates()[0]).toBe('empty');
     expect(harness.getPrompt().title).toBe('The microphone is locked');
@@ -206,7 +206,7 @@ describe('notices', () => {
     await harness.processFrames(2.5 * BAR_FRAMES);
 
     harness.device.setState({ isInterrupted: true });
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect(harness.getTrackStates()[0]).toBe('playing');
     expect(harness.getToastMessages()).toContain('Loop 1 was interrupted. The take is kept.');
@@ -229,7 +229,7 @@ describe('the 768 MB limit', () => {
     const harness = await startWithFreeFrames(1000);
 
     harness.tapPad(0);
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect(harness.getTrackStates()[0]).toBe('empty');
     expect(harness.getToastMessages()).toEqual([expect.stringContaining('768 MB')]);

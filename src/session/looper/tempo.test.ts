@@ -197,7 +197,7 @@ describe('STRETCH LOOPS', () => {
     await beginStretch(harness, 100);
 
     harness.getPrompt().dismissAction.onPress();
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect([harness.getProject().bpm, harness.getLoop(0).bpm]).toEqual([120, 120]);
     expect([harness.getPrompt(), ...harness.errors]).toEqual([undefined]);
@@ -219,7 +219,7 @@ describe('STRETCH LOOPS', () => {
     await beginStretch(harness, 100);
 
     harness.session.history.undo();
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect([harness.getLoop(0).bpm, harness.getLoop(1)]).toEqual([100, null]);
   });
@@ -238,7 +238,7 @@ describe('STRETCH LOOPS', () => {
     await beginTempoChange(harness);
 
     harness.tapPad(1);
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect(harness.getTrackStates()[1]).toBe('empty');
     expect(harness.getToastMessages()).toEqual(['Wait for the tempo change to finish']);

@@ -69,7 +69,7 @@ async function stretchWithProgress(core: SessionCore, bpm: number): Promise<void
 export async function changeTempoWithLoops(core: SessionCore, bpm: number): Promise<void> {
   const { projectStore, prompts } = core;
   const { id: projectId, bpm: currentBpm } = projectStore.getProject();
-  const choice = await prompts.askChoice<'stretch' | 'keep'>({
+  const choice = await prompts.requestChoice<'stretch' | 'keep'>({
     caption: 'TEMPO',
     title: `${currentBpm.toFixed(1)} to ${bpm.toFixed(1)} BPM`,
     message:

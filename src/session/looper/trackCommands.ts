@@ -28,7 +28,7 @@ export type TrackCommands = {
   startOverdub(): string | null;
   endTake(takeId: string): void;
   toggleMute(): void;
-  askToClear(): void;
+  promptToClear(): void;
   openLoopAdjust(): void;
 };
 
@@ -80,14 +80,14 @@ function startOverdub(context: LooperContext, trackIndex: number): string | null
   return destination.takeId;
 }
 
-async function askToClear(context: LooperContext, trackIndex: number): Promise<void> {
+async function promptToClear(context: LooperContext, trackIndex: number): Promise<void> {
   const { projectStore, prompts } = context;
   const getCurrentLoopId = (): string | null => {
     const { loop } = projectStore.getProject().tracks[trackIndex];
     return loop && getLoopId(loop);
   };
   const loopId = getCurrentLoopId();
-  const isConfirmed = await prompts.askChoice({
+  const isConfirmed = await prompts.requestChoice({
     caption: `LOOP ${trackIndex + 1}`,
     title: `Clear loop ${trackIndex + 1}?`,
     message: 'The take and its overdubs are removed. Undo brings them back.',
@@ -110,7 +110,7 @@ export function createTrackCommands(context: LooperContext, trackIndex: number):
     startOverdub: () => startOverdub(context, trackIndex),
     endTake: (takeId) => engine.endTake({ takeId }),
     toggleMute: () => setMuted(context, trackIndex, !getTrack().isMuted),
-    askToClear: () => void askToClear(context, trackIndex),
+    promptToClear: () => void promptToClear(context, trackIndex),
     openLoopAdjust: () => navigation.openLoopAdjust(trackIndex),
   };
 }

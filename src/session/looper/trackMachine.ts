@@ -25,7 +25,7 @@ export type TrackEvent =
   | { type: 'takeRequested' | 'overdubRequested' | 'captureRequested'; takeId: string }
   | { type: 'recordingStarted' | 'recordingEnded' }
   /** The take is in the project or cancelled. It `isPlaying` if it is kept and Stop did not end it. */
-  | { type: 'takeSettled'; isPlaying: boolean };
+  | { type: 'takeDeactivated'; isPlaying: boolean };
 
 type TrackContext = {
   commands: TrackCommands;
@@ -45,7 +45,7 @@ const machineSetup = setup({
     isMuted: ({ context }) => context.commands.getTrack().isMuted,
     showsLoop: or([stateIn({ track: 'loop' }), stateIn({ track: { take: 'finishing' } })]),
     startsQueuedOverdub: ({ context, event }) =>
-      context.isOverdubQueued && event.type === 'takeSettled' && event.isPlaying,
+      context.isOverdubQueued && event.type === 'takeDeactivated' && event.isPlaying,
   },
   actions: {
     requestTake: ({ context, self }) =>
@@ -62,10 +62,10 @@ const machineSetup = setup({
     },
     endTake: ({ context: { commands, takeId } }) => void (takeId && commands.endTake(takeId)),
     storeTakeId: assign(({ event }) => ({ takeId: 'takeId' in event ? event.takeId : null })),
-    forgetTake: assign({ takeId: null, isOverdubQueued: false }),
+    resetTakeContext: assign({ takeId: null, isOverdubQueued: false }),
     toggleQueuedOverdub: assign(({ context }) => ({ isOverdubQueued: !context.isOverdubQueued })),
     toggleMute: ({ context }) => context.commands.toggleMute(),
-    askToClear: ({ context }) => context.commands.askToClear(),
+    promptToClear: ({ context }) => context.commands.promptToClear(),
     openLoopAdjust: ({ context }) => context.commands.openLoopAdjust(),
   },
 });
@@ -73,11 +73,11 @@ const machineSetup = setup({
 /** From the request to the engine until the take is in the project or cancelled. */
 const takeState = machineSetup.createStateConfig({
   entry: 'storeTakeId',
-  exit: 'forgetTake',
+  exit: 'resetTakeContext',
   initial: 'armed',
   on: {
     recordingEnded: '.finishing',
-    takeSettled: [
+    takeDeactivated: [
       { guard: 'startsQueuedOverdub', target: 'resolving', actions: raise({ type: 'dubPressed' }) },
       { target: 'resolving' },
     ],
@@ -131,7 +131,7 @@ const trackRegion = machineSetup.createStateConfig({
       on: {
         trackChanged: 'resolving',
         padActivated: { actions: 'toggleMute' },
-        clearRequested: { actions: 'askToClear' },
+        clearRequested: { actions: 'promptToClear' },
         adjustRequested: { actions: 'openLoopAdjust' },
         dubPressed: { actions: 'requestOverdub' },
         overdubAllowed: { actions: 'startOverdub' },

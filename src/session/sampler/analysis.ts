@@ -20,7 +20,7 @@ export function createAnalysis(core: SessionCore): Analysis {
   const store: Analysis = createStore(() => ({}));
   const startedJobsBySourceId = new Map<string, Set<keyof SourceAnalysis>>();
 
-  function runOnce(
+  function runJobOnce(
     { id }: SampleSource,
     name: keyof SourceAnalysis,
     runJob: () => Promise<SourceAnalysis>,
@@ -44,7 +44,7 @@ export function createAnalysis(core: SessionCore): Analysis {
   function analyzeSource(source: SampleSource): void {
     const audioId = source.audioFile.id;
     if (audioCache.getState()[audioId] !== 'ready') return;
-    runOnce(source, 'peaks', () =>
+    runJobOnce(source, 'peaks', () =>
       engine.getPeaks({
         audioId,
         startSeconds: 0,
@@ -53,10 +53,10 @@ export function createAnalysis(core: SessionCore): Analysis {
       }),
     );
     if (source.chopMode === 'auto')
-      runOnce(source, 'onsets', () => engine.detectOnsets({ audioId }));
+      runJobOnce(source, 'onsets', () => engine.detectOnsets({ audioId }));
   }
 
-  function synchronize(): void {
+  function updateAnalyses(): void {
     const { sources } = projectStore.getProject();
     for (const id of startedJobsBySourceId.keys()) {
       if (sources.some((source) => source.id === id)) continue;
@@ -67,8 +67,8 @@ export function createAnalysis(core: SessionCore): Analysis {
   }
 
   projectStore.subscribe(({ project }, previous) => {
-    if (project.sources !== previous.project.sources) synchronize();
+    if (project.sources !== previous.project.sources) updateAnalyses();
   });
-  audioCache.subscribe(synchronize);
+  audioCache.subscribe(updateAnalyses);
   return store;
 }

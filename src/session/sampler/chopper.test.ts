@@ -10,7 +10,7 @@ async function startWithBreak(hitCount, chopMode, options) {
   const harness = await startSamplerHarness(options);
   await harness.importSamples(0, createDrumBreak(hitCount));
   harness.sampler.chopper.setMode(chopMode);
-  await harness.settle();
+  await harness.waitUntilIdle();
   return { harness, chopper: harness.sampler.chopper };
 }
 

@@ -93,7 +93,7 @@ function createExcerptPicker(core: SessionCore, file: InspectedFile): ExcerptPic
 }
 
 /** Resolves with the start of the chosen excerpt in seconds, or with null when cancelled. */
-export function askForExcerpt(
+export function promptForExcerpt(
   core: SessionCore,
   request: SamplingRequest,
   file: InspectedFile,
@@ -101,12 +101,12 @@ export function askForExcerpt(
   const picker = createExcerptPicker(core, file);
   const isCut = file.shownSeconds < file.durationSeconds;
   return new Promise((resolve) => {
-    function answer(startSeconds: number | null): void {
+    function resolveAndClose(startSeconds: number | null): void {
       picker.close();
       prompt.close();
       resolve(startSeconds);
     }
-    const keepExcerpt = (): void => answer(picker.getState().startSeconds);
+    const confirmExcerpt = (): void => resolveAndClose(picker.getState().startSeconds);
     const prompt = core.prompts.showPrompt({
       ...request.heading,
       title: `Choose ${MAX_SAMPLE_SECONDS} seconds`,
@@ -114,9 +114,9 @@ export function askForExcerpt(
         ? `Drag to the part you want in the first ${file.shownSeconds / 60} minutes.`
         : 'Drag to the part you want to keep.',
       content: request.views.renderExcerptPicker(picker),
-      actions: [{ label: 'KEEP THIS PART', isPrimary: true, onPress: keepExcerpt }],
-      dismissAction: { label: 'CANCEL', onPress: () => answer(null) },
+      actions: [{ label: 'KEEP THIS PART', isPrimary: true, onPress: confirmExcerpt }],
+      dismissAction: { label: 'CANCEL', onPress: () => resolveAndClose(null) },
     });
-    request.signal.addEventListener('abort', () => answer(null));
+    request.signal.addEventListener('abort', () => resolveAndClose(null));
   });
 }

@@ -93,7 +93,7 @@ test('an import that is undone and redone plays again', async () => {
   const harness = await startSamplerHarness();
   await harness.importFile(0, 'tone.wav', TONE_WAV);
   harness.session.history.undo();
-  await harness.settle();
+  await harness.waitUntilIdle();
 
   harness.session.history.redo();
 
@@ -211,7 +211,7 @@ test('an import does not reach a project that opens while it runs', async () => 
 test('a pad whose audio is missing accepts another sound', async () => {
   const harness = await startSamplerHarness();
   harness.session.projectStore.applyEdit((project) => addSound(project, 0));
-  await harness.settle();
+  await harness.waitUntilIdle();
 
   await harness.importFile(0, 'tone.wav', TONE_WAV);
 
@@ -261,7 +261,7 @@ describe('a file longer than 60 s', () => {
     const { harness } = await openPicker();
 
     harness.session.projectStore.openProject(EMPTY_PROJECT);
-    await harness.settle();
+    await harness.waitUntilIdle();
 
     expect([harness.getProject(), harness.getPrompt()]).toEqual([EMPTY_PROJECT, undefined]);
   });

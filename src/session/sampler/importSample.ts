@@ -6,7 +6,7 @@ import type { PickedFile } from '../../services';
 import { getAudioFilePath, getProjectDirectory } from '../../storage/paths';
 import type { ProgressContext } from '../prompts';
 import type { SessionCore } from '../sessionCore';
-import { askForExcerpt, type InspectedFile } from './excerptPicker';
+import { promptForExcerpt, type InspectedFile } from './excerptPicker';
 import { getImportFailureText, hasErrorCode } from './importErrors';
 import { inspectFile } from './inspectFile';
 import { getAvailableSeconds, PROJECT_FULL_TEXT, type SamplingRequest } from './samplingRequest';
@@ -70,7 +70,7 @@ async function importPickedFile(
   if (!fitsInProject(core, file)) return prompts.showMessage({ ...heading, ...PROJECT_FULL_TEXT });
 
   const isLong = file.durationSeconds > MAX_SAMPLE_SECONDS;
-  const startSeconds = isLong ? await askForExcerpt(core, request, file) : 0;
+  const startSeconds = isLong ? await promptForExcerpt(core, request, file) : 0;
   if (startSeconds === null) return;
 
   const excerpt = { inputPath: file.path, startSeconds, maxSeconds: MAX_SAMPLE_SECONDS };

@@ -55,7 +55,7 @@ test.each([
 ])('%s in the ERASE prompt leaves %j', async (label, expected) => {
   const { harness, editor } = await startWithTwoPads();
 
-  void editor.offerErase('#ffffff');
+  void editor.promptToErase('#ffffff');
   await harness.answerPrompt(label);
 
   const { sources, pattern } = harness.getProject();

@@ -24,7 +24,7 @@ export type PadEditor = {
   moveMarker(padIndex: number, sample: number): void;
   /** Ends the undo step of `moveBracket` and `moveMarker`. */
   endRegionChange(): void;
-  offerErase(captionColor: string): Promise<void>;
+  promptToErase(captionColor: string): Promise<void>;
 };
 
 const REGION_GESTURE_ID = 'pad region';
@@ -85,10 +85,10 @@ export function createPadEditor(core: SessionCore, selection: Selection): PadEdi
       );
     },
     endRegionChange: () => projectStore.endGesture(REGION_GESTURE_ID),
-    async offerErase(captionColor) {
+    async promptToErase(captionColor) {
       const { padIndex } = selection.getState();
       const project = projectStore.getProject();
-      const edit = await prompts.askChoice({
+      const edit = await prompts.requestChoice({
         caption: `PAD ${getPadName(padIndex)}`,
         captionColor,
         title: 'What do you want to erase?',

@@ -1,6 +1,6 @@
 import { findPadSource } from '../../domain/project';
 import type { Chopper } from './chopper';
-import { offerSampling } from './offerSampling';
+import { promptForSampleSource } from './promptForSampleSource';
 import type { RecordingDependencies } from './recordSample';
 import type { SamplingViews } from './samplingRequest';
 import type { Selection } from './selection';
@@ -47,7 +47,7 @@ export function createPads(
       const needsSound = !source || audioCache.getState()[source.audioFile.id] === 'failed';
       if (!needsSound || markerPadIndexes.has(padIndex) || sampling) return;
       sampling = new AbortController();
-      offerSampling(dependencies, padIndex, views, sampling.signal)
+      promptForSampleSource(dependencies, padIndex, views, sampling.signal)
         .catch(services.logError)
         .finally(() => (sampling = null));
     },

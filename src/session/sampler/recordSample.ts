@@ -9,8 +9,11 @@ export type RecordingDependencies = { core: SessionCore; device: Device; takes: 
 
 const MIN_AVAILABLE_SECONDS = 1;
 
-async function offerAlternatives(core: SessionCore, request: SamplingRequest): Promise<void> {
-  const choice = await core.prompts.askChoice({
+async function showMicrophoneLockedPrompt(
+  core: SessionCore,
+  request: SamplingRequest,
+): Promise<void> {
+  const choice = await core.prompts.requestChoice({
     ...request.heading,
     title: 'The microphone is locked',
     message: 'Allow it in Settings to record. You can still import a sound.',
@@ -71,6 +74,6 @@ export async function recordSample(
   if (await device.openInput()) {
     takes.runWhenReadyToRecord(true, () => startTake(dependencies, request));
   } else if (device.getState().permission !== 'granted') {
-    await offerAlternatives(core, request);
+    await showMicrophoneLockedPrompt(core, request);
   }
 }

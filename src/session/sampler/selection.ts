@@ -30,9 +30,9 @@ function findPadToSelect(
   if (pads === previous.pads) return null;
 
   const newSource = sources.find((source) => !previous.sources.some((old) => old.id === source.id));
-  const lostSource =
+  const removedSource =
     pads[selectedIndex].sourceId === null && findPadSource(previous, selectedIndex);
-  const source = newSource ?? lostSource;
+  const source = newSource ?? removedSource;
   const padIndex = source ? pads.findIndex((pad) => pad.sourceId === source.id) : -1;
   return padIndex >= 0 ? padIndex : null;
 }

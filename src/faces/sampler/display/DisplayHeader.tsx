@@ -82,13 +82,13 @@ function EraseButton(): ReactElement | null {
   const canErase = useSamplerValue((...selected) => getEraseChoices(...selected).length > 0);
   if (!canErase) return null;
 
-  function offerErase(): void {
+  function promptToErase(): void {
     const pad = projectStore.getProject().pads[sampler.selection.getState().padIndex];
-    void sampler.editor.offerErase(palette[pad.colorIndex]);
+    void sampler.editor.promptToErase(palette[pad.colorIndex]);
   }
 
   return (
-    <Touchable label="ERASE" hitSlop={ERASE_HIT_SLOP} onPress={offerErase} style={styles.erase}>
+    <Touchable label="ERASE" hitSlop={ERASE_HIT_SLOP} onPress={promptToErase} style={styles.erase}>
       <View style={styles.eraseOutline}>
         <PressGlow />
         <Text variant="displayLabel" style={styles.eraseText}>

@@ -28,8 +28,8 @@ function Playhead(props: PlayheadProps): ReactElement {
   const positionStyle = useAnimatedStyle(() => {
     const renderedSeconds = snapshot.value[snapshotIndex];
     if (renderedSeconds < 0) return { opacity: 0, transform: [{ translateX: 0 }] };
-    const heardSeconds = renderedSeconds + audibleOffsetSeconds.value * rate;
-    const seconds = clampToRange(heardSeconds, { min: minSeconds, max: maxSeconds });
+    const audibleSeconds = renderedSeconds + audibleOffsetSeconds.value * rate;
+    const seconds = clampToRange(audibleSeconds, { min: minSeconds, max: maxSeconds });
     const x = (seconds - startSeconds) * pointsPerSecond;
     return { opacity: x >= 0 && x <= width ? 1 : 0, transform: [{ translateX: x }] };
   });

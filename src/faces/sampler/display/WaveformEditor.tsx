@@ -1,11 +1,4 @@
-import {
-  memo,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  type ReactElement,
-} from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, useIsFaceVisible } from '../../../controls';

@@ -4,7 +4,7 @@ import { recordSample, type RecordingDependencies } from './recordSample';
 import type { SamplingViews } from './samplingRequest';
 
 /** Asks where the pad's sound should come from, and resolves when a take starts or an import ends. */
-export async function offerSampling(
+export async function promptForSampleSource(
   dependencies: RecordingDependencies,
   padIndex: number,
   views: SamplingViews,
@@ -14,7 +14,7 @@ export async function offerSampling(
   const heading = { caption: `PAD ${getPadName(padIndex)}`, captionColor: views.captionColor };
   const request = { padIndex, views, heading, signal };
   const isLocked = device.getState().permission === 'denied';
-  const choice = await core.prompts.askChoice({
+  const choice = await core.prompts.requestChoice({
     ...heading,
     title: 'Sample a sound',
     message: isLocked
