@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { SnapshotIndex, type TakeDestination } from '../../modules/audio-engine/src';
+import type { TakeDestination } from '../../modules/audio-engine/src';
 import { addTake, relocateTake } from '../domain/addTake';
 import { formatByteCount } from '../domain/byteCount';
 import { MAX_LOADED_AUDIO_BYTES } from '../domain/limits';
@@ -61,9 +61,8 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
   }
 
   function handleFinishedTake(take: FinishedTake): void {
-    if (take.sampleRate === engine.readSnapshot()[SnapshotIndex.sampleRate]) {
-      audioCache.markLoaded(getLoadedAudioId(addTake(projectStore.getProject(), take), take));
-    }
+    const audioId = getLoadedAudioId(addTake(projectStore.getProject(), take), take);
+    audioCache.markLoaded(audioId, take.sampleRate);
     adoptTake(take);
     const notice = END_NOTICES[take.endReason];
     if (notice) services.showToast(notice, 'error');

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AudioEngine } from '../../../modules/audio-engine/src';
+import { SnapshotIndex, type AudioEngine } from '../../../modules/audio-engine/src';
 import type { AudioRequest } from './audioRequests';
 
 export type AudioStatus = 'loading' | 'ready' | 'failed';
@@ -11,8 +11,11 @@ export type AudioCacheState = Readonly<Record<string, AudioStatus | undefined>>;
 export type AudioCache = StoreApi<AudioCacheState> & {
   /** Starts the load unless it has started before. Never rejects; a failure sets the status. */
   requestAudio(request: AudioRequest, onProgress?: (progress: number) => void): Promise<void>;
-  /** Records audio that the engine loaded by itself: a take or an overdub's mix. */
-  markLoaded(audioId: string): void;
+  /**
+   * Records audio that the engine loaded by itself: a take, an overdub's mix or an import. Does
+   * nothing when the engine has left `sampleRate` since, which unloads all audio.
+   */
+  markLoaded(audioId: string, sampleRate: number): void;
   /** Cancels or unloads all audio whose ID is not in `audioIds`. */
   retainOnly(audioIds: ReadonlySet<string>): void;
 };
@@ -55,7 +58,10 @@ export function createAudioCache(
       }
       await loads.get(request.audioId)?.completion;
     },
-    markLoaded: (audioId) => store.setState({ [audioId]: 'ready' }),
+    markLoaded(audioId, sampleRate) {
+      if (sampleRate !== engine.readSnapshot()[SnapshotIndex.sampleRate]) return;
+      store.setState({ [audioId]: 'ready' });
+    },
     retainOnly(audioIds) {
       const entries = Object.entries(store.getState());
       const unusedIds = entries.map(([id]) => id).filter((id) => !audioIds.has(id));

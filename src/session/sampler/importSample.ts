@@ -60,7 +60,7 @@ async function importPickedFile(
   { path, name }: PickedFile,
   decodedPath: string,
 ): Promise<void> {
-  const { prompts, projectStore } = core;
+  const { prompts, projectStore, audioCache } = core;
   const heading = { ...request.heading, message: name };
 
   const file = await prompts.runWithProgress({ ...heading, title: 'Reading the file' }, (context) =>
@@ -80,6 +80,7 @@ async function importPickedFile(
   if (!audioFile) return;
 
   const source = createSampleSource(audioFile, 'file', name);
+  audioCache.markLoaded(audioFile.id, audioFile.sampleRate);
   projectStore.applyEdit((project) => assignSource(project, request.padIndex, source, 0));
 }
 
