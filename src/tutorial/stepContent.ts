@@ -59,7 +59,7 @@ function getLoopText({ hasLoop, isTakeActive, isMicrophoneLocked }: PlayerProgre
   }
   return {
     title: 'Record a loop',
-    message: 'Tap pad 1. Recording waits for the next bar.',
+    message: 'Tap loop 1. Recording waits for the next bar.',
     isDone: false,
   };
 }

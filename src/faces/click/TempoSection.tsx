@@ -131,8 +131,8 @@ function getClickHint(project: Project, isOutputComputer: boolean): string {
   if (!project.isClickEnabled) return 'Silenced. Press CLICK on Perform to hear it';
   if (project.clickToMaster) return 'Tap a step once for a hit, twice for an accent';
   return isOutputComputer
-    ? 'A guide is silent: a computer is the only output'
-    : 'A guide plays here but stays out of the mix';
+    ? 'Silent: a guide click is not sent to the computer'
+    : 'You hear the click, but it stays out of the mix';
 }
 
 function ClickHint(): ReactElement {

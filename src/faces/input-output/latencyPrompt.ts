@@ -28,7 +28,7 @@ export function showLatencyPrompt(
       label: `Milliseconds, 0 to ${ROUND_TRIP_RANGE_SECONDS.max * 1000}`,
       initialText: ((storedSeconds ?? reportedSeconds) * 1000).toFixed(1),
       keyboard: 'decimal',
-      getError: (text) => (parseDecimal(text) === null ? 'Enter a number, such as 12.5' : null),
+      getError: (text) => (parseDecimal(text) === null ? 'Type a number, such as 12.5' : null),
     },
     actions: storedSeconds === null ? [setAction] : [resetAction, setAction],
     dismissAction: { label: 'CANCEL', onPress: () => prompt.close() },

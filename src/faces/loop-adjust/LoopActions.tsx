@@ -61,7 +61,7 @@ export function EditButtons(props: ActionProps & { trackIndex: number }): ReactE
   const { loopAdjust } = useSession();
   const resetRefusal = useProject(({ tracks }) => {
     const { loop } = tracks[trackIndex];
-    return loop && isLoopTrimmed(loop) ? null : 'The brackets are as recorded';
+    return loop && isLoopTrimmed(loop) ? null : 'This loop is not trimmed';
   });
   const fitRefusal = useProject((project) => getFitTempoRefusal(project, trackIndex));
   const lockRefusal = useIsTakeActive() ? TEMPO_LOCKED_MESSAGE : null;

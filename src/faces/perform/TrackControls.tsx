@@ -35,7 +35,7 @@ function useDubDisabledReason(trackIndex: number): string | null {
   const loop = useLoop(trackIndex);
   const audioStatus = useAudioStatus(loop && getLoopAudioId(loop));
   if (state === 'empty' || state === 'armed') return 'Record a loop first, then DUB adds to it';
-  if (state === 'recording') return 'End the take first, then DUB adds to it';
+  if (state === 'recording') return 'Finish the recording first, then DUB adds to it';
   return audioStatus === 'failed' ? 'The audio of this loop is missing' : null;
 }
 

@@ -4,7 +4,7 @@ import { getAvailableByteCount } from '../../domain/memory';
 import type { LooperContext } from './looperContext';
 import { TEMPO_CHANGING_MESSAGE } from './tempo';
 
-export const MEMORY_FULL_MESSAGE = 'This project holds its 768 MB of audio. Clear a loop or a pad.';
+export const MEMORY_FULL_MESSAGE = 'This project is full (768 MB). Clear a loop or erase a pad.';
 
 export function needsInput({ projectStore }: LooperContext): boolean {
   return projectStore.getProject().recordSource !== 'pads';

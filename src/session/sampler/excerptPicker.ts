@@ -65,7 +65,7 @@ function createExcerptPicker(core: SessionCore, file: InspectedFile): ExcerptPic
     playExcerpt(signal).catch((error: unknown) => {
       if (signal.aborted) return;
       services.logError(error);
-      services.showToast("This part of the file can't be played", 'error');
+      services.showToast('This part of the file can’t be played', 'error');
       stopListening();
     });
   }

@@ -12,7 +12,7 @@ const FAILURE_TEXTS: Partial<Record<EngineErrorCode, (fileName: string) => Promp
   }),
   damagedFile: (fileName) => ({
     title: 'This file is damaged',
-    message: `The sound in “${fileName}” can't be read. Download or export it again.`,
+    message: `The sound in “${fileName}” can’t be read. Download or export it again.`,
   }),
   unsupportedFormat: (fileName) => ({
     title: 'No sound found in this file',
@@ -23,11 +23,11 @@ const FAILURE_TEXTS: Partial<Record<EngineErrorCode, (fileName: string) => Promp
     message: `“${fileName}” was moved or deleted. Choose it again.`,
   }),
   diskFull: () => ({
-    title: 'Your phone is full',
-    message: 'Free up some storage, then import the sound again.',
+    title: 'Storage is full',
+    message: 'Free some space, then import the sound again.',
   }),
   outOfMemory: () => ({
-    title: 'Your phone is short of memory',
+    title: 'The phone is short of memory',
     message: 'Close other apps or clear a loop, then import the sound again.',
   }),
 };
@@ -37,8 +37,8 @@ export function getImportFailureText(error: unknown, fileName: string): PromptTe
   const getText = error instanceof EngineError ? FAILURE_TEXTS[error.code] : undefined;
   return (
     getText?.(fileName) ?? {
-      title: "The sound couldn't be imported",
-      message: `The phone couldn't read or store “${fileName}”. Check that it has free storage and try again.`,
+      title: 'Could not import the sound',
+      message: `The phone could not read or store “${fileName}”. Check that it has free storage and try again.`,
     }
   );
 }

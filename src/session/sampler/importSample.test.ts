@@ -175,7 +175,7 @@ test('full storage during decoding is not blamed on the file', async () => {
 
   await harness.importFile(0, 'song.mp3', Buffer.from('ID3 and compressed frames'));
 
-  expect(harness.getPrompt().title).toBe('Your phone is full');
+  expect(harness.getPrompt().title).toBe('Storage is full');
 });
 
 test('an import that would exceed 768 MB is refused', async () => {

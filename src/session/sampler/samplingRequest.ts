@@ -25,7 +25,7 @@ export type SamplingRequest = {
 
 export const PROJECT_FULL_TEXT = {
   title: 'This project is full',
-  message: 'A project holds up to 768 MB of audio. Clear a loop or a pad to make room.',
+  message: 'A project holds up to 768 MB of audio. Clear a loop or erase a pad to make room.',
 };
 
 /** How much audio of `channelCount` channels still fits in the project at the session's rate. */
