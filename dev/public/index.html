@@ -6,11 +6,12 @@
     <link rel="icon" href="data:," />
     <title>%WEB_TITLE%</title>
     <style>
+      /* Unlike `hidden`, `clip` cannot be scrolled to reveal a face that is still turning. */
       html,
       body {
         height: 100%;
         margin: 0;
-        overflow: hidden;
+        overflow: clip;
         background: #0d0c0b;
       }
       body {
@@ -24,13 +25,13 @@
         position: relative;
         width: 100%;
         height: 100%;
-        overflow: hidden;
+        overflow: clip;
         user-select: none;
       }
       #stand-ins {
         color: #c9c1b0;
         font:
-          14px/1.4 system-ui,
+          15px/1.4 Barlow_500Medium,
           sans-serif;
         color-scheme: dark;
       }
@@ -49,7 +50,7 @@
       #stand-ins p {
         margin: 0;
         color: #9a9283;
-        font-size: 12px;
+        font-size: 13px;
       }
       #stand-ins select {
         display: block;
@@ -88,6 +89,7 @@
           width: 393px;
           max-height: 852px;
           border-radius: 24px;
+          box-shadow: 0 0 0 1px #2c2926;
         }
         #stand-ins form {
           display: grid;

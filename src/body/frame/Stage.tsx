@@ -53,6 +53,6 @@ export function Stage({ children }: StageProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
+  stage: { flex: 1, backgroundColor: colors.backdrop },
   box: { position: 'absolute' },
 });
