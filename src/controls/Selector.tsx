@@ -25,6 +25,8 @@ type SelectorProps<Value> = {
 const CAP_RADIUS = 6;
 /** An option's share of the width is this plus the character count of its label. */
 const OPTION_BASE_WEIGHT = 8;
+/** The first and the last option also take the track's padding and part of the gap beside it. */
+const END_SLOP = 5;
 
 export function Selector<Value>(props: SelectorProps<Value>): ReactElement {
   const { label, options, value, onChange, disabledReason, height = 42 } = props;
@@ -49,14 +51,19 @@ export function Selector<Value>(props: SelectorProps<Value>): ReactElement {
         aria-label={label}
         style={[styles.track, { height }, disabledReason ? styles.disabled : null]}
       >
-        {options.map((option) => (
+        {options.map((option, index) => (
           <Touchable
             key={option.label}
             role="radio"
             label={option.label}
             aria-checked={option.value === value}
             disabledReason={disabledReason ?? option.disabledReason}
-            hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
+            hitSlop={{
+              top: verticalSlop,
+              bottom: verticalSlop,
+              left: index === 0 ? END_SLOP : 0,
+              right: index === options.length - 1 ? END_SLOP : 0,
+            }}
             onPressIn={() => selectOption(option)}
             style={[
               styles.option,

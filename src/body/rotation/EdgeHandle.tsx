@@ -29,6 +29,8 @@ type EdgeHandleProps = {
 };
 
 const DRAG_ACTIVATION_DISTANCE = 8;
+/** How far a handle extends beyond the box, in points. */
+const OUTER_SLOP = 16;
 
 /** A drag that starts on any edge turns the box on the axis along which it first moves. */
 function useTurnGesture(props: EdgeHandleProps): PanGesture {
@@ -65,17 +67,15 @@ function useTurnGesture(props: EdgeHandleProps): PanGesture {
     });
 }
 
-/** Reaches over the panel's margin, since the wood alone is narrower than a fingertip. */
+/** The wood is narrower than a fingertip, so this extends over the panel's margin and the backdrop. */
 function getHandleFrame(edge: Edge, layout: BodyLayout): ViewStyle {
-  const endThickness = layout.frameY + 22;
+  const topDepth = layout.frameY + 22;
+  const bottomDepth = layout.frameY + 10;
+  const sideDepth = layout.frameX + layout.panelPadding - 3;
+  const depth = { top: topDepth, bottom: bottomDepth, left: sideDepth, right: sideDepth }[edge];
   return isVerticalEdge(edge)
-    ? { [edge]: 0, left: 0, right: 0, height: edge === 'top' ? endThickness : layout.frameY + 10 }
-    : {
-        [edge]: 0,
-        top: endThickness,
-        bottom: layout.frameY + 10,
-        width: layout.frameX + layout.panelPadding - 3,
-      };
+    ? { [edge]: -OUTER_SLOP, left: 0, right: 0, height: depth + OUTER_SLOP }
+    : { [edge]: -OUTER_SLOP, top: topDepth, bottom: bottomDepth, width: depth + OUTER_SLOP };
 }
 
 /** The touch area of one wooden edge. It lies above the box and does not turn with it. */
@@ -84,8 +84,8 @@ export function EdgeHandle(props: EdgeHandleProps): ReactElement {
   const gesture = useTurnGesture(props);
   const targetFaceId = props.neighbors[edge];
   const woodFrame = isVerticalEdge(edge)
-    ? { [edge]: 2, left: '25%' as const, right: '25%' as const, height: layout.frameY - 5 }
-    : { [edge]: 2, top: '36%' as const, bottom: '36%' as const, width: layout.frameX - 5 };
+    ? { left: '25%' as const, right: '25%' as const, height: layout.frameY - 5 }
+    : { top: '36%' as const, bottom: '36%' as const, width: layout.frameX - 5 };
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[styles.positioned, getHandleFrame(edge, layout)]}>
@@ -96,7 +96,10 @@ export function EdgeHandle(props: EdgeHandleProps): ReactElement {
             onPress={() => onTurn(targetFaceId)}
             style={StyleSheet.absoluteFill}
           >
-            <HighlightTarget name={`edge.${edge}`} style={[styles.positioned, woodFrame]}>
+            <HighlightTarget
+              name={`edge.${edge}`}
+              style={[styles.positioned, woodFrame, { [edge]: OUTER_SLOP + 2 }]}
+            >
               <PressGlow />
             </HighlightTarget>
           </Touchable>
