@@ -10,7 +10,7 @@ test.each([
   [-BAR_TICKS - 50, NaN, 'IN 4 BEATS'],
   [0, NaN, 'REC 1:1'],
   [2 * BAR_TICKS + 2 * BEAT_TICKS, 4 * BAR_TICKS, 'REC 3:3'],
-  [3 * BAR_TICKS + 2 * BEAT_TICKS, 4 * BAR_TICKS, 'END IN 2'],
+  [3 * BAR_TICKS + 2 * BEAT_TICKS, 4 * BAR_TICKS, 'ENDS IN 2'],
 ])('at tick %d of a take that ends at %d, shows %s', (audibleTick, endTick, expectedCaption) => {
   expect(getTakeCaption({ audibleTick, startTick: 0, endTick }, meter)).toBe(expectedCaption);
 });

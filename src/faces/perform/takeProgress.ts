@@ -15,7 +15,7 @@ export function getTakeSpanTicks(timing: TakeTiming, meter: Meter): number {
   return spanTicks;
 }
 
-/** "IN 2 BEATS" before the take, "REC 3:3" during it and "END IN 2" in its last bar. */
+/** "IN 2 BEATS" before the take, "REC 3:3" during it and "ENDS IN 2" in its last bar. */
 export function getTakeCaption(timing: TakeTiming, meter: Meter): string {
   'worklet';
   const { audibleTick, startTick, endTick } = timing;
@@ -25,7 +25,7 @@ export function getTakeCaption(timing: TakeTiming, meter: Meter): string {
     return `IN ${formatCount(Math.min(beatCount, meter.beatsPerBar), 'BEAT')}`;
   }
   if (endTick - audibleTick <= meter.ticksPerBar) {
-    return `END IN ${Math.max(1, Math.ceil((endTick - audibleTick) / meter.ticksPerBeat))}`;
+    return `ENDS IN ${Math.max(1, Math.ceil((endTick - audibleTick) / meter.ticksPerBeat))}`;
   }
   const beatIndex = Math.floor((audibleTick - startTick) / meter.ticksPerBeat);
   const bar = Math.floor(beatIndex / meter.beatsPerBar) + 1;
