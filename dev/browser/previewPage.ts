@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { chromium, type Browser, type Locator, type Page } from 'playwright-core';
 import which from 'which';
 
@@ -77,6 +78,12 @@ export async function chooseFile(button: Locator, name: string, bytes: Uint8Arra
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(bytes),
   });
+}
+
+/** Presses `button` and returns the file that the page then downloads. */
+export async function pressAndDownload(button: Locator): Promise<Buffer> {
+  const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()]);
+  return fs.readFileSync(await download.path());
 }
 
 /** The left channel of the next `seconds` of output. */

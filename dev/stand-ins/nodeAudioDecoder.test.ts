@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { createFileHarness } from '../../test/support/fileHarness';
 import { createSine, getToneAmplitude } from '../../test/support/signals';
-import { encodeWav } from '../../test/support/wav';
+import { encodeWav } from '../engine/wavFiles';
 import { createNodeAudioDecoder } from './nodeAudioDecoder';
 
 /** One second of 440 Hz at 44.1 kHz, in a file that is always named `.mp3`. */

@@ -3,10 +3,10 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getButton, renderApp } from '../../test/support/appHarness';
+import { BEAT_FRAMES } from '../../test/support/timing';
 import { goBack } from './useBackButton';
 
 const TURN_MS = 1000;
-const BEAT_FRAMES = 24_000; // At 120 BPM and 48 kHz.
 
 function isFaceInView(title) {
   return screen.queryByRole('heading', { name: title }) !== null;

@@ -1,15 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { performAccessibilityAction } from '../../test/support/gestures';
 import { Button, ControlHostContext, KEY_COLORS, Selector, Toggle } from '.';
 
 function renderControl(control) {
   const host = { showDisabledReason: jest.fn(), playHapticTick() {} };
   render(<ControlHostContext value={host}>{control}</ControlHostContext>);
   return host;
-}
-
-function performAction(element, actionName) {
-  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 function getLuminance(color) {
@@ -25,7 +22,7 @@ test.each(['release', 'touchDown', 'repeat'])(
     const onPress = jest.fn();
     renderControl(<Button label="CHOP" trigger={trigger} onPress={onPress} />);
 
-    performAction(screen.getByRole('button', { name: 'CHOP' }), 'activate');
+    performAccessibilityAction(screen.getByRole('button', { name: 'CHOP' }), 'activate');
 
     expect(onPress).toHaveBeenCalledTimes(1);
   },
@@ -35,7 +32,7 @@ test('a screen reader reaches the extra actions of a button', () => {
   const action = { label: 'Clear', onActivate: jest.fn() };
   renderControl(<Button label="CHOP" actions={[action]} onPress={jest.fn()} />);
 
-  performAction(screen.getByRole('button'), 'Clear');
+  performAccessibilityAction(screen.getByRole('button'), 'Clear');
 
   expect(action.onActivate).toHaveBeenCalled();
 });

@@ -1,7 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { doubleTapControl, dragControl } from '../../test/support/gestures';
+import {
+  doubleTapControl,
+  dragControl,
+  performAccessibilityAction,
+} from '../../test/support/gestures';
 import { ControlHostContext, Knob } from '.';
 
 const parameter = {
@@ -81,7 +85,7 @@ test('is adjustable by screen reader', () => {
   const { onChangeEnd } = renderKnob();
   const slider = screen.getByRole('adjustable', { name: 'Decay', value: { text: '90 ms' } });
 
-  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  performAccessibilityAction(slider, 'increment');
 
   expect(onChangeEnd).toHaveBeenCalledWith(99);
 });

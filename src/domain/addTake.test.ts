@@ -1,5 +1,4 @@
-import { createLoopProject } from '../../test/support/loopProjects';
-import { addSound, EMPTY_PROJECT } from '../../test/support/samplerProjects';
+import { addSound, createLoopProject, EMPTY_PROJECT } from '../../test/support/projectFixtures';
 import { relocateTake } from './addTake';
 
 test('moves a sample from a pad that holds a sound to an empty pad', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addSound, EMPTY_PROJECT, getBankRegions } from '../../test/support/samplerProjects';
+import { addSound, EMPTY_PROJECT, getBankRegions } from '../../test/support/projectFixtures';
 import { chopSource, getChopRegion, getChopTargets, moveSliceMarker } from './chop';
 import { getGridMarkers, GRID_DIVISIONS } from './chopMarkers';
 import { movePadBracket, setPadSetting } from './pad';

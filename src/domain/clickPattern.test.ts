@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
+import { createEmptyProject } from '../../test/support/projectFixtures';
 import { changeClickGrid, cycleStep, getClickHits } from './clickPattern';
 import { getStepTicks, SUBDIVISIONS, TIME_SIGNATURES } from './musicalTime';
-import { createProject } from './project';
 
 function createProjectWithKick(kick) {
-  const project = createProject({ id: 'id', name: 'Test', createdAt: 0, colorIndex: 0 });
+  const project = createEmptyProject();
   return { ...project, clickPattern: { ...project.clickPattern, kick } };
 }
 

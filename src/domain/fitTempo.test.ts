@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { addLoop, BAR_TICKS, createLoopProject } from '../../test/support/loopProjects';
+import { addLoop, createLoopProject } from '../../test/support/projectFixtures';
+import { BAR_TICKS } from '../../test/support/timing';
 import { findTempoFit, fitTempo, isFreeLoop } from './fitTempo';
 import { convertTakeSampleToSeconds, getLoopAudioId } from './loop';
 import { convertSecondsToTicks, convertTicksToSeconds } from './musicalTime';

@@ -1,11 +1,5 @@
-import {
-  addLoop,
-  BAR_FRAMES,
-  BAR_TICKS,
-  BEAT_TICKS,
-  createEmptyProject,
-  createLoopProject,
-} from '../../test/support/loopProjects';
+import { addLoop, createEmptyProject, createLoopProject } from '../../test/support/projectFixtures';
+import { BAR_FRAMES, BAR_TICKS, BEAT_TICKS } from '../../test/support/timing';
 import {
   addOverdub,
   clearLoop,

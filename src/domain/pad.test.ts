@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addSound, EMPTY_PROJECT } from '../../test/support/samplerProjects';
+import { addSound, EMPTY_PROJECT } from '../../test/support/projectFixtures';
 import { clearPad, getPadName, movePadBracket, setPadSetting } from './pad';
 import { addPatternHit } from './padPattern';
 

@@ -1,15 +1,14 @@
 import fc from 'fast-check';
 
-import { EMPTY_PROJECT as project } from '../../test/support/samplerProjects';
+import { EMPTY_PROJECT as project } from '../../test/support/projectFixtures';
+import { BAR_TICKS } from '../../test/support/timing';
 import { addLoopTake } from './loop';
 import { SUBDIVISIONS, TIME_SIGNATURES } from './musicalTime';
 import { addPatternHit, erasePadHits, quantizeHitTick, setHitDuration } from './padPattern';
 
-const BAR = 5760;
-
 function addLoop(lengthTicks) {
   const audioFile = { id: 'take', sampleRate: 48_000, channelCount: 1, frameCount: 1_000_000 };
-  const take = { ...audioFile, trackIndex: 0, bpm: 120, startTick: BAR, lengthTicks };
+  const take = { ...audioFile, trackIndex: 0, bpm: 120, startTick: BAR_TICKS, lengthTicks };
   return addLoopTake(project, take, audioFile);
 }
 
@@ -20,7 +19,7 @@ describe('quantizing', () => {
     ['quarter', 400, 360],
     ['triplet', 400, 480],
     ['swing', 720, 880],
-    ['sixteenth', BAR - 100, BAR],
+    ['sixteenth', BAR_TICKS - 100, BAR_TICKS],
     ['sixteenth', -100, 0],
   ])('with a click in %s moves tick %d to %d', (subdivision, tick, expected) => {
     expect(quantizeHitTick({ ...project, subdivision }, tick)).toBe(expected);
@@ -51,29 +50,37 @@ describe('quantizing', () => {
 });
 
 test.each([
-  ['2 bars by default', project, 2 * BAR],
-  ['the base cycle', addLoop(3 * BAR), 3 * BAR],
-  ['LENGTH when that is set', { ...addLoop(3 * BAR), recordLengthBars: 4 }, 4 * BAR],
+  ['2 bars by default', project, 2 * BAR_TICKS],
+  ['the base cycle', addLoop(3 * BAR_TICKS), 3 * BAR_TICKS],
+  ['LENGTH when that is set', { ...addLoop(3 * BAR_TICKS), recordLengthBars: 4 }, 4 * BAR_TICKS],
 ])('a new pattern lasts %s', (_, initial, expected) => {
   expect(addPatternHit(initial, 0, 0).pattern.lengthTicks).toBe(expected);
 });
 
 test('a pattern made before any loop makes the bar of its first hit 1:1', () => {
-  const { originTick, pattern } = addPatternHit(project, 0, 3 * BAR + 360);
+  const { originTick, pattern } = addPatternHit(project, 0, 3 * BAR_TICKS + 360);
 
-  expect([originTick, pattern.startTick, pattern.hits[0].tick]).toEqual([3 * BAR, 3 * BAR, 360]);
+  expect([originTick, pattern.startTick, pattern.hits[0].tick]).toEqual([
+    3 * BAR_TICKS,
+    3 * BAR_TICKS,
+    360,
+  ]);
 });
 
 test('a pattern made over a loop keeps 1:1 and its phase against that loop', () => {
-  const { originTick, pattern } = addPatternHit(addLoop(2 * BAR), 0, 4 * BAR);
+  const { originTick, pattern } = addPatternHit(addLoop(2 * BAR_TICKS), 0, 4 * BAR_TICKS);
 
-  expect([originTick, pattern.startTick, pattern.hits[0].tick]).toEqual([BAR, BAR, BAR]);
+  expect([originTick, pattern.startTick, pattern.hits[0].tick]).toEqual([
+    BAR_TICKS,
+    BAR_TICKS,
+    BAR_TICKS,
+  ]);
 });
 
 test('a later pass does not double a hit', () => {
   const sequenced = addPatternHit(project, 0, 360);
 
-  expect(addPatternHit(sequenced, 0, 2 * BAR + 360)).toBe(sequenced);
+  expect(addPatternHit(sequenced, 0, 2 * BAR_TICKS + 360)).toBe(sequenced);
 });
 
 test('hits stay sorted and inside a pattern of any length', () => {
@@ -97,7 +104,7 @@ test('hits stay sorted and inside a pattern of any length', () => {
 test.each([
   [1000, 1000],
   [0, 90],
-  [5 * BAR, 2 * BAR],
+  [5 * BAR_TICKS, 2 * BAR_TICKS],
 ])('a pad held for %d ticks gives a hit of %d', (heldTicks, expected) => {
   const held = setHitDuration(addPatternHit(project, 0, 360), 0, 360, heldTicks);
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addSound, EMPTY_PROJECT } from '../../test/support/samplerProjects';
+import { addSound, EMPTY_PROJECT } from '../../test/support/projectFixtures';
 import { chopSource, getChopRegion, moveSliceMarker } from './chop';
 import { getGridMarkers, GRID_DIVISIONS } from './chopMarkers';
 import { clearPad, movePadBracket, PAD_SETTING_RANGES, setPadSetting } from './pad';

@@ -1,4 +1,4 @@
-import { createLoopProject } from '../../test/support/loopProjects';
+import { createLoopProject } from '../../test/support/projectFixtures';
 import { getLoopAudioId } from './loop';
 import { getLoadedProjectByteCount } from './memory';
 import { getTappedBpm, normalizeBpm, setBpm, stretchLoops } from './tempo';

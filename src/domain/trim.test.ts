@@ -1,14 +1,7 @@
 import fc from 'fast-check';
 
-import {
-  addLoop,
-  BAR_FRAMES,
-  BAR_TICKS,
-  BEAT_FRAMES,
-  BEAT_TICKS,
-  createEmptyProject,
-  createLoopProject,
-} from '../../test/support/loopProjects';
+import { addLoop, createEmptyProject, createLoopProject } from '../../test/support/projectFixtures';
+import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES, BEAT_TICKS } from '../../test/support/timing';
 import { convertTicksToTakeSample } from './loop';
 import { getSampleGrid, getTrim, moveBracket, nudgeBracket, resetTrim, trimLoop } from './trim';
 

@@ -1,18 +1,17 @@
-import { getPlaybackError, playUntil, startLooperSession } from '../../test/support/looperSession';
-import { BAR_FRAMES, BEAT_FRAMES } from '../../test/support/loopProjects';
+import {
+  getPlaybackError,
+  playUntil,
+  startLooperSession,
+  startWithLoop,
+} from '../../test/support/looperSession';
 import { getPeak } from '../../test/support/signals';
-
-async function startWithLoop(options) {
-  const harness = await startLooperSession(options);
-  await harness.recordLoop(0, 1);
-  return { ...harness, history: harness.session.history };
-}
+import { BAR_FRAMES, BEAT_FRAMES } from '../../test/support/timing';
 
 test('silences an undone take', async () => {
   const harness = await startWithLoop();
   const undoFrame = harness.getFrame();
 
-  harness.history.undo();
+  harness.session.history.undo();
   await harness.processFrames(BEAT_FRAMES);
 
   expect(harness.getTrackStates()[0]).toBe('empty');
@@ -21,10 +20,10 @@ test('silences an undone take', async () => {
 
 test('plays a redone take in phase', async () => {
   const harness = await startWithLoop();
-  harness.history.undo();
+  harness.session.history.undo();
   await harness.processFrames(12_345);
 
-  harness.history.redo();
+  harness.session.history.redo();
   await playUntil(harness, 3 * BAR_FRAMES);
 
   expect(getPlaybackError(harness, 2.5 * BAR_FRAMES, [1.5 * BAR_FRAMES])).toBeLessThan(1e-6);
@@ -36,7 +35,7 @@ test('plays a loop in phase after its clear is undone', async () => {
   await harness.answerPrompt('CLEAR');
   await harness.processFrames(12_345);
 
-  harness.history.undo();
+  harness.session.history.undo();
   await playUntil(harness, 3 * BAR_FRAMES);
 
   expect(getPlaybackError(harness, 2.5 * BAR_FRAMES, [1.5 * BAR_FRAMES])).toBeLessThan(1e-6);
@@ -47,7 +46,7 @@ test('leaves a mute alone', async () => {
   await harness.recordLoop(1, 1);
   harness.sendToTrack(0, 'padActivated');
 
-  harness.history.undo();
+  harness.session.history.undo();
 
   expect(harness.getTrackStates()).toEqual(['muted', 'empty', 'empty', 'empty']);
 });
@@ -63,7 +62,7 @@ test.each([
   harness.tapPad(1);
   await playUntil(harness, barPosition * BAR_FRAMES);
 
-  harness.history.undo();
+  harness.session.history.undo();
   await playUntil(harness, 6 * BAR_FRAMES);
 
   expect(harness.getProject()).toBe(project);
@@ -88,10 +87,10 @@ test('discards a take whose completion has not been polled yet', async () => {
 
 test('does not redo during a take', async () => {
   const harness = await startWithLoop();
-  harness.history.undo();
+  harness.session.history.undo();
   harness.tapPad(0);
 
-  harness.history.redo();
+  harness.session.history.redo();
 
   expect(harness.getLoop(0)).toBeNull();
 });

@@ -1,9 +1,8 @@
-import { createProject } from '../domain/project';
+import { EMPTY_PROJECT } from '../../test/support/projectFixtures';
 import { addTake } from '../domain/addTake';
 import { updateTrack } from '../domain/loop';
 import { createProjectStore, MAX_UNDO_STEPS } from './projectStore';
 
-const PROJECT = createProject({ id: 'project', name: 'Test', createdAt: 0, colorIndex: 0 });
 const TAKE = {
   kind: 'loop',
   takeId: 'take',
@@ -19,16 +18,16 @@ const TAKE = {
 const setField = (name, value) => (project) => ({ ...project, [name]: value });
 
 test('undo restores the project before an edit', () => {
-  const store = createProjectStore(PROJECT);
+  const store = createProjectStore(EMPTY_PROJECT);
   store.applyEdit(setField('bpm', 90));
 
   store.undoEdit();
 
-  expect(store.getProject()).toEqual(PROJECT);
+  expect(store.getProject()).toEqual(EMPTY_PROJECT);
 });
 
 test('redo restores an undone edit', () => {
-  const store = createProjectStore(PROJECT);
+  const store = createProjectStore(EMPTY_PROJECT);
   store.applyEdit(setField('bpm', 90));
   store.undoEdit();
 
@@ -38,7 +37,7 @@ test('redo restores an undone edit', () => {
 });
 
 test('a new edit clears the redo stack', () => {
-  const store = createProjectStore(PROJECT);
+  const store = createProjectStore(EMPTY_PROJECT);
   store.applyEdit(setField('bpm', 90));
   store.undoEdit();
 
@@ -48,7 +47,7 @@ test('a new edit clears the redo stack', () => {
 });
 
 test('an edit that returns its argument is no undo step', () => {
-  const store = createProjectStore(PROJECT);
+  const store = createProjectStore(EMPTY_PROJECT);
 
   store.applyEdit((project) => project);
 
@@ -56,7 +55,7 @@ test('an edit that returns its argument is no undo step', () => {
 });
 
 test('each gesture is one undo step', () => {
-  const store = createProjectStore(PROJECT);
+  const store = createProjectStore(EMPTY_PROJECT);
 
   for (const values of [
     [-1, -2, -3],
@@ -70,7 +69,7 @@ test('each gesture is one undo step', () => {
 });
 
 test('two interleaved gestures are two undo steps', () => {
-  const store = createProjectStore(PROJECT);
+  const store = createProjectStore(EMPTY_PROJECT);
 
   for (const value of [-1, -2, -3]) {
     store.applyGestureEdit('master', setField('masterGainDb', value));
@@ -85,17 +84,17 @@ test.each([
   ['isClickEnabled', false],
   ['isPatternEnabled', false],
 ])('undo retains %s', (name, value) => {
-  const store = createProjectStore(PROJECT);
+  const store = createProjectStore(EMPTY_PROJECT);
   store.applyEdit(setField('bpm', 90));
   store.applyUntrackedEdit(setField(name, value));
 
   store.undoEdit();
 
-  expect(store.getProject()).toEqual({ ...PROJECT, [name]: value });
+  expect(store.getProject()).toEqual({ ...EMPTY_PROJECT, [name]: value });
 });
 
 test('undo retains the mute of a loop', () => {
-  const store = createProjectStore(addTake(PROJECT, TAKE));
+  const store = createProjectStore(addTake(EMPTY_PROJECT, TAKE));
   store.applyEdit(setField('masterGainDb', -3));
   store.applyUntrackedEdit((project) => updateTrack(project, 0, { isMuted: true }));
 
@@ -105,7 +104,7 @@ test('undo retains the mute of a loop', () => {
 });
 
 test('the undo stack keeps the latest MAX_UNDO_STEPS projects', () => {
-  const store = createProjectStore(PROJECT);
+  const store = createProjectStore(EMPTY_PROJECT);
 
   for (let step = 1; step <= MAX_UNDO_STEPS + 5; step++)
     store.applyEdit(setField('bpm', 40 + step));
@@ -115,16 +114,16 @@ test('the undo stack keeps the latest MAX_UNDO_STEPS projects', () => {
 });
 
 test('opening a project clears the history', () => {
-  const store = createProjectStore(PROJECT);
+  const store = createProjectStore(EMPTY_PROJECT);
   store.applyEdit(setField('bpm', 90));
 
-  store.openProject({ ...PROJECT, id: 'other' });
+  store.openProject({ ...EMPTY_PROJECT, id: 'other' });
 
   expect(store.getState().undoStack).toEqual([]);
 });
 
 test('undo of a gesture retains an edit that was made during it', () => {
-  const store = createProjectStore(PROJECT);
+  const store = createProjectStore(EMPTY_PROJECT);
   store.applyGestureEdit('master', setField('masterGainDb', -1));
   store.applyEdit((project) => addTake(project, TAKE));
   store.applyGestureEdit('master', setField('masterGainDb', -2));

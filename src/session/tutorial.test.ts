@@ -1,11 +1,7 @@
 import fs from 'node:fs';
 
-import {
-  addLoop,
-  answerOperation,
-  getProjectNames,
-  relaunchSession,
-} from '../../test/support/projects';
+import { relaunchSession } from '../../test/support/launches';
+import { addLoop, answerOperation, getProjectNames } from '../../test/support/projects';
 import { startSessionHarness } from '../../test/support/sessionHarness';
 import { clearLoop } from '../domain/loop';
 import { getProjectDirectory } from '../storage/paths';

@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../test/support/appHarness';
 import { createSineSource } from '../../test/support/signals';
-
-const BAR_FRAMES = 96_000;
+import { BAR_FRAMES } from '../../test/support/timing';
 
 async function startTutorial(options = {}) {
   const app = await renderApp({ showsTutorial: true, ...options });

@@ -1,7 +1,7 @@
 import { getButton } from '../support/appHarness';
 import { renderLooperApp } from '../support/loopFaces';
 import { getPlaybackError, playUntil } from '../support/looperSession';
-import { BAR_FRAMES, BAR_TICKS } from '../support/loopProjects';
+import { BAR_FRAMES, BAR_TICKS } from '../support/timing';
 
 /** Plays from frame 0, arms track 1 in bar 1 and taps it again in bar 3, both mid-bar. */
 async function recordFromMidBar() {

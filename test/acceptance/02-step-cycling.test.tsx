@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getButton, renderApp } from '../support/appHarness';
 import { getPeak } from '../support/signals';
-
-const STEP_FRAMES = 12_000; // An eighth note at 120 BPM and 48 kHz.
+import { CLICK_STEP_FRAMES } from '../support/timing';
 
 async function openClickFace() {
   const app = await renderApp();
@@ -16,11 +15,11 @@ async function openClickFace() {
 async function measureThirdStep(app) {
   const startFrame = app.soundCard.getFrame();
   await app.pressControl('Play');
-  await app.processFrames(4 * STEP_FRAMES);
+  await app.processFrames(4 * CLICK_STEP_FRAMES);
   await app.pressControl('Stop');
-  await app.processFrames(STEP_FRAMES);
-  const stepFrame = startFrame + 2 * STEP_FRAMES;
-  return getPeak(app.soundCard.getOutput(stepFrame, stepFrame + STEP_FRAMES));
+  await app.processFrames(CLICK_STEP_FRAMES);
+  const stepFrame = startFrame + 2 * CLICK_STEP_FRAMES;
+  return getPeak(app.soundCard.getOutput(stepFrame, stepFrame + CLICK_STEP_FRAMES));
 }
 
 describe('Step cycling', () => {

@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/appHarness';
 import { findAttackFrames } from '../support/signals';
-
-const STEP_FRAMES = 12_000; // An eighth note at 120 BPM and 48 kHz.
+import { CLICK_STEP_FRAMES } from '../support/timing';
 
 async function selectTwelveEight() {
   const app = await renderApp();
@@ -31,11 +30,11 @@ describe('12/8 step count', () => {
     const startFrame = app.soundCard.getFrame();
 
     await app.pressControl('Play');
-    await app.processFrames(14 * STEP_FRAMES);
+    await app.processFrames(14 * CLICK_STEP_FRAMES);
 
-    const output = app.soundCard.getOutput(startFrame, startFrame + 13 * STEP_FRAMES);
+    const output = app.soundCard.getOutput(startFrame, startFrame + 13 * CLICK_STEP_FRAMES);
     const soundingSteps = findAttackFrames(output, 0.005, 2000).map((frame) =>
-      Math.round(frame / STEP_FRAMES),
+      Math.round(frame / CLICK_STEP_FRAMES),
     );
     expect(soundingSteps).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 10, 12]);
   });

@@ -1,6 +1,6 @@
 import { getBracketSample, getBracketX, grabBracket, renderLoopAdjust } from '../support/loopFaces';
-import { BAR_FRAMES, BEAT_FRAMES } from '../support/loopProjects';
 import { createSignal, createSine, findAttackFrames, getMaxStep } from '../support/signals';
+import { BAR_FRAMES, BEAT_FRAMES } from '../support/timing';
 
 /** One impulse per repeat, so the distance between attacks is the playback length. */
 const createMarker = (frameCount) => createSignal(frameCount, (frame) => (frame === 500 ? 0.5 : 0));

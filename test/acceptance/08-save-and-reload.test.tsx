@@ -1,14 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/appHarness';
-import {
-  addPad,
-  addPattern,
-  applyEdit,
-  BAR_FRAMES,
-  prepareDataDirectory,
-} from '../support/projects';
+import { prepareDataDirectory } from '../support/launches';
+import { addPad, addPattern, applyEdit } from '../support/projects';
 import { createSineSource, getMaxDifference, getToneAmplitude } from '../support/signals';
+import { BAR_FRAMES } from '../support/timing';
 
 async function playFromStart(app) {
   await app.processFrames(9600);

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/appHarness';
-import { addLoop, listProjectFiles, prepareDataDirectory } from '../support/projects';
+import { prepareDataDirectory } from '../support/launches';
+import { addLoop, listProjectFiles } from '../support/projects';
 
 test('Delete: a confirmed deletion removes the card and the audio files', async () => {
   const dataDirectory = await prepareDataDirectory((harness) =>

@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/appHarness';
-import {
-  addLoop,
-  applyEdit,
-  decodeStems,
-  prepareDataDirectory,
-  readZip,
-} from '../support/projects';
+import { decodeStems, readZip } from '../support/archives';
+import { prepareDataDirectory } from '../support/launches';
+import { addLoop, applyEdit } from '../support/projects';
 import { createSine, getToneAmplitude } from '../support/signals';
 
-const BAR_FRAMES = 48_000; // At 240 BPM.
+const FAST_BAR_FRAMES = 48_000; // At 240 BPM.
 
 const createTone = (frequencyHz) => (frameCount) => [createSine(frequencyHz, frameCount)];
 
@@ -34,7 +30,7 @@ test('Export: two loops give a zip of four equal-length WAVs and the tempo map',
   const stems = decodeStems(entries);
   expect(Object.keys(stems)).toEqual(['loop-1.wav', 'loop-2.wav', 'sampler.wav', 'click.wav']);
   for (const { frameCount, bitsPerSample } of Object.values(stems)) {
-    expect([frameCount, bitsPerSample]).toEqual([3 * BAR_FRAMES, 24]);
+    expect([frameCount, bitsPerSample]).toEqual([3 * FAST_BAR_FRAMES, 24]);
   }
   expect(getToneAmplitude(stems['loop-1.wav'].channels[0], 440)).toBeCloseTo(0.5, 2);
   expect(getToneAmplitude(stems['loop-2.wav'].channels[0], 660)).toBeCloseTo(0.5, 2);

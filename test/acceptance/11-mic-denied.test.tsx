@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { openSamplerFace } from '../support/samplerFace';
 import { createSine, getToneAmplitude } from '../support/signals';
-import { encodeWav } from '../support/wav';
 
 async function chooseRecordWithoutPermission() {
   const app = await openSamplerFace({ system: { permission: 'denied' } });

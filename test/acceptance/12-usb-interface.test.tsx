@@ -4,8 +4,8 @@ import { INTERFACE_ROUTE, SPEAKER_ROUTE } from '../../dev/stand-ins/simulatedDev
 import { renderApp } from '../support/appHarness';
 import { readLoopFile } from '../support/deviceHarness';
 import { createSineSource, getToneAmplitude } from '../support/signals';
+import { BAR_FRAMES } from '../support/timing';
 
-const BAR_FRAMES = 96_000;
 const CHANNEL_SOURCES = [createSineSource(440), createSineSource(1000)];
 
 async function plugInterface() {

@@ -1,8 +1,8 @@
 import { dragSlider, getLoopPad, openLoopAdjust } from '../../dev/browser/loopActions';
 import { getButton, recordOutput } from '../../dev/browser/previewPage';
 import { openApp } from '../support/browser';
-import { BAR_FRAMES, BEAT_FRAMES } from '../support/loopProjects';
 import { getToneAmplitude } from '../support/signals';
+import { BAR_FRAMES, BEAT_FRAMES } from '../support/timing';
 
 /** The demo player's first part is a bass line on A2 and G2. It has nothing on C sharp 3. */
 const PLAYED_HZ = [110, 98];

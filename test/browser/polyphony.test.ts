@@ -1,8 +1,8 @@
 import { chooseFile, getButton, recordOutput, turnToFace } from '../../dev/browser/previewPage';
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { openApp } from '../support/browser';
 import { getToneAmplitude } from '../support/signals';
 import { createToneSequence, TONE_AMPLITUDE, TONE_FREQUENCIES_HZ } from '../support/toneSequence';
-import { encodeWav } from '../support/wav';
 
 async function getPadCenter(page, slot) {
   const { x, y, width, height } = await getButton(

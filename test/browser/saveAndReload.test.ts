@@ -1,8 +1,7 @@
-import fs from 'node:fs';
-
 import {
   chooseFile,
   getButton,
+  pressAndDownload,
   recordOutput,
   turnToFace,
   waitForApp,
@@ -22,18 +21,10 @@ async function recordLoop(page) {
   await getButton(page, 'Stop').click();
 }
 
-async function pressAndDownload(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, buttonName).click(),
-  ]);
-  return fs.readFileSync(await download.path());
-}
-
 /** The engine's offline render, which unlike the page's output cannot have dropouts. */
 async function exportMix(page) {
   await getButton(page, 'EXPORT MIX').click();
-  return pressAndDownload(page, 'Export');
+  return pressAndDownload(getButton(page, 'Export'));
 }
 
 test('Save and reload: "Test" is the same project and audio after a page reload', async () => {
@@ -67,7 +58,7 @@ test('a backup is written and restored by the bundled app', async () => {
   await turnToFace(page, 'Projects');
   const { tracks } = await getProject(page);
 
-  const backup = await pressAndDownload(page, 'BACK UP');
+  const backup = await pressAndDownload(getButton(page, 'BACK UP'));
   await chooseFile(getButton(page, 'RESTORE'), 'backup.zip', backup);
   await getButton(page, 'OPEN').click();
   await getButton(page, /^Untitled 1 copy, .*open now$/).waitFor();

@@ -1,15 +1,18 @@
-import { unzipSync } from 'fflate';
-import fs from 'node:fs';
-
 import { dragSlider, getLoopPad, openLoopAdjust } from '../../dev/browser/loopActions';
-import { chooseFile, getButton, turnToFace, waitForApp } from '../../dev/browser/previewPage';
+import {
+  chooseFile,
+  getButton,
+  pressAndDownload,
+  turnToFace,
+  waitForApp,
+} from '../../dev/browser/previewPage';
 import { createDrumBreakWav } from '../../dev/stand-ins/drumBreak';
+import { decodeStems, readZip } from '../support/archives';
 import { openApp } from '../support/browser';
 import { findAttackFrames, getPeak } from '../support/signals';
-import { decodeWav } from '../support/wav';
 
 /** One bar of 4/4 at the final tempo, 100 BPM. */
-const BAR_FRAMES = 115_200;
+const FINAL_BAR_FRAMES = 115_200;
 
 async function buildBeat(page) {
   await turnToFace(page, 'Sampler');
@@ -59,14 +62,8 @@ async function stretchTo100Bpm(page) {
 async function exportStems(page) {
   await turnToFace(page, 'Projects');
   await getButton(page, 'EXPORT STEMS').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export').click(),
-  ]);
-  const entries = Object.entries(unzipSync(fs.readFileSync(await download.path())));
-  return entries
-    .filter(([name]) => name.endsWith('.wav'))
-    .map(([, bytes]) => decodeWav(bytes).channels[0]);
+  const stems = decodeStems(readZip(await pressAndDownload(getButton(page, 'Export'))));
+  return Object.values(stems).map(({ channels }) => channels[0]);
 }
 
 test('a whole piece survives a reload and exports as six stems in time', async () => {
@@ -83,11 +80,13 @@ test('a whole piece survives a reload and exports as six stems in time', async (
   const stems = await exportStems(page);
 
   // The pattern's two bars are the longest cycle, and an export has four cycles.
-  expect(stems.map((stem) => stem.length)).toEqual(Array(6).fill(8 * BAR_FRAMES));
+  expect(stems.map((stem) => stem.length)).toEqual(Array(6).fill(8 * FINAL_BAR_FRAMES));
   expect(Math.min(...stems.map(getPeak))).toBeGreaterThan(0.05);
   // The demo player's chords, on track 2, fall on every second eighth note.
   const chordFrames = findAttackFrames(stems[1], 0.03, 4800);
-  const errorFrames = chordFrames.map((frame, index) => frame - ((2 * index + 1) * BAR_FRAMES) / 8);
+  const errorFrames = chordFrames.map(
+    (frame, index) => frame - ((2 * index + 1) * FINAL_BAR_FRAMES) / 8,
+  );
   expect(chordFrames).toHaveLength(32);
   expect(getPeak(errorFrames)).toBeLessThan(0.003 * 48_000);
 });

@@ -1,7 +1,8 @@
 import { SnapshotIndex } from '../../modules/audio-engine/src';
 import { createSetClick, createSetPad, createSetPattern } from '../support/engineCommands';
-import { BAR_FRAMES, BEAT_FRAMES, createLooperHarness } from '../support/looperHarness';
+import { createLooperHarness } from '../support/looperHarness';
 import { createConstant, findAttackFrames, getPeak } from '../support/signals';
+import { BAR_FRAMES, BEAT_FRAMES } from '../support/timing';
 
 const COUNT_IN_FRAMES = [0, 24_000, 48_000, 72_000];
 

@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 
 import { measureImportQuality } from '../../bench/quality/importQuality';
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { createWav, encodeIntegers } from '../support/audioFileBytes';
 import { createFileHarness } from '../support/fileHarness';
 import { createNoise, createSine, getMaxDifference } from '../support/signals';
-import { encodeWav } from '../support/wav';
 
 /** Writes a silent mono 48 kHz file that takes no space on disk. */
 function writeSilence({ writeFile, resolvePath }, seconds) {

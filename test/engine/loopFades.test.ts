@@ -1,18 +1,13 @@
 import fc from 'fast-check';
 
 import {
-  BAR_FRAMES,
-  BAR_TICKS,
-  BEAT_FRAMES,
-  BEAT_TICKS,
-  createImpulse,
   createLooperHarness,
-  FADE_FRAMES,
-  MAX_SMOOTH_STEP,
   getSmoothToneSample,
+  MAX_SMOOTH_STEP,
   TAKE_DIRECTORY,
 } from '../support/looperHarness';
 import {
+  createImpulse,
   createSignal,
   createSine,
   createSineSource,
@@ -20,6 +15,7 @@ import {
   getMaxStep,
   getPeak,
 } from '../support/signals';
+import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES, BEAT_TICKS, FADE_FRAMES } from '../support/timing';
 
 async function playLoop(samples, overrides = {}) {
   const harness = createLooperHarness();

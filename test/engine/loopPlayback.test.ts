@@ -1,16 +1,15 @@
 import fc from 'fast-check';
 
 import { LIMITER_DELAY_FRAMES, SnapshotIndex } from '../../modules/audio-engine/src';
+import { createLooperHarness } from '../support/looperHarness';
 import {
-  BAR_FRAMES,
-  BAR_TICKS,
-  BEAT_FRAMES,
-  BEAT_TICKS,
   createImpulse,
-  createLooperHarness,
-  FADE_FRAMES,
-} from '../support/looperHarness';
-import { createNoise, findAttackFrames, getMaxDifference, getPeak } from '../support/signals';
+  createNoise,
+  findAttackFrames,
+  getMaxDifference,
+  getPeak,
+} from '../support/signals';
+import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES, BEAT_TICKS, FADE_FRAMES } from '../support/timing';
 
 async function playImpulseLoop(options = {}, overrides = {}) {
   const harness = createLooperHarness(options);

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
-import { BAR_FRAMES, createImpulse, createLooperHarness } from '../support/looperHarness';
+import { createLooperHarness } from '../support/looperHarness';
 import { readMidiMessages } from '../support/nativeDevice';
-import { createNoiseSource, findAttackFrames } from '../support/signals';
+import { createImpulse, createNoiseSource, findAttackFrames } from '../support/signals';
+import { BAR_FRAMES } from '../support/timing';
 
 // At 120 BPM and 48 kHz a MIDI clock lasts 1,000 frames, a sixteenth 6,000 and a 4/4 bar 96,000.
 const NS_PER_FRAME = 1e9 / 48_000;

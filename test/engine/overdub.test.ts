@@ -1,13 +1,11 @@
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import {
-  BEAT_FRAMES,
-  BEAT_TICKS,
-  createImpulse,
   createLooperHarness,
-  MAX_SMOOTH_STEP,
   getSmoothToneSample,
+  MAX_SMOOTH_STEP,
 } from '../support/looperHarness';
-import { findAttackFrames, getMaxDifference, getMaxStep } from '../support/signals';
+import { createImpulse, findAttackFrames, getMaxDifference, getMaxStep } from '../support/signals';
+import { BEAT_FRAMES, BEAT_TICKS } from '../support/timing';
 
 const ROUND_TRIP_FRAMES = 2000;
 

@@ -10,9 +10,9 @@ import {
   getMaxStep,
   getPeak,
 } from '../support/signals';
+import { FADE_FRAMES } from '../support/timing';
 
 const PAD = { padIndex: 0 };
-const FADE_FRAMES = 240; // 5 ms.
 
 test('sounds from the first frame of the next block', async () => {
   const harness = await createPadHarness(createConstant(0.5, 1_000));

@@ -1,12 +1,7 @@
 import { LIMITER_DELAY_FRAMES, SnapshotIndex } from '../../modules/audio-engine/src';
-import {
-  BAR_FRAMES,
-  BAR_TICKS,
-  BEAT_FRAMES,
-  BEAT_TICKS,
-  createLooperHarness,
-} from '../support/looperHarness';
+import { createLooperHarness } from '../support/looperHarness';
 import { createNoiseSource, createSineSource, getToneAmplitude } from '../support/signals';
+import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES, BEAT_TICKS } from '../support/timing';
 
 function createPlayingHarness(options = {}) {
   const harness = createLooperHarness({ input: createNoiseSource(1), ...options });

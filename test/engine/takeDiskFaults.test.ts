@@ -3,8 +3,9 @@ import fs from 'node:fs';
 
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import { runWithFileSizeLimit } from '../support/fileSizeLimit';
-import { BAR_FRAMES, BAR_TICKS, createLooperHarness, FADE_FRAMES } from '../support/looperHarness';
+import { createLooperHarness } from '../support/looperHarness';
 import { createNoiseSource, createSignal, getMaxDifference, getPeak } from '../support/signals';
+import { BAR_FRAMES, BAR_TICKS, FADE_FRAMES } from '../support/timing';
 
 const WAV_HEADER_BYTES = 58;
 const getNoiseSample = createNoiseSource(1);

@@ -1,12 +1,8 @@
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import {
-  BAR_FRAMES,
-  BAR_TICKS,
-  BEAT_TICKS,
   createLooperHarness,
-  FADE_FRAMES,
-  MAX_SMOOTH_STEP,
   getSmoothToneSample,
+  MAX_SMOOTH_STEP,
 } from '../support/looperHarness';
 import {
   createSignal,
@@ -16,6 +12,7 @@ import {
   getPeak,
   getToneAmplitude,
 } from '../support/signals';
+import { BAR_FRAMES, BAR_TICKS, BEAT_TICKS, FADE_FRAMES } from '../support/timing';
 
 const INPUT_DELAY_FRAMES = 2000 + LIMITER_DELAY_FRAMES;
 

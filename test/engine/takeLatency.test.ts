@@ -2,22 +2,16 @@ import fc from 'fast-check';
 
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import { DEFAULT_PAD_SETTINGS } from '../../src/domain/project';
+import { createLooperHarness } from '../support/looperHarness';
 import {
-  BAR_FRAMES,
-  BAR_TICKS,
-  BEAT_FRAMES,
-  BEAT_TICKS,
   createImpulse,
-  createLooperHarness,
-  FADE_FRAMES,
-} from '../support/looperHarness';
-import {
   createNoiseSource,
   createSignal,
   findAttackFrames,
   getMaxDifference,
   getPeak,
 } from '../support/signals';
+import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES, BEAT_TICKS, FADE_FRAMES } from '../support/timing';
 
 const getNoiseSample = createNoiseSource(1);
 const HI_HAT_HITS = [0, 1, 2, 3].map((beat) => ({

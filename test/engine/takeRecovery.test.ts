@@ -2,14 +2,9 @@ import fs from 'node:fs';
 
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import { createTemporaryDirectory } from '../support/cleanup';
-import {
-  BAR_FRAMES,
-  BAR_TICKS,
-  BEAT_FRAMES,
-  BEAT_TICKS,
-  createLooperHarness,
-} from '../support/looperHarness';
+import { createLooperHarness } from '../support/looperHarness';
 import { createNoiseSource, createSignal, getMaxDifference } from '../support/signals';
+import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES, BEAT_TICKS } from '../support/timing';
 
 const getNoiseSample = createNoiseSource(1);
 

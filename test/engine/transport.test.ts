@@ -5,11 +5,11 @@ import { createSetClick } from '../support/engineCommands';
 import { createEngineHarness } from '../support/engineHarness';
 import { findAttackFrames } from '../support/signals';
 
-const BEAT_TICKS = [0, 1440, 2880, 4320];
+const QUARTER_NOTE_TICKS = [0, 1440, 2880, 4320];
 
 function startBeats(options = {}) {
   const harness = createEngineHarness(options);
-  harness.engine.sendBatch([createSetClick(BEAT_TICKS), { type: 'play' }]);
+  harness.engine.sendBatch([createSetClick(QUARTER_NOTE_TICKS), { type: 'play' }]);
   return harness;
 }
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { createFileHarness } from '../support/fileHarness';
 import { createNoise, getPeak } from '../support/signals';
-import { encodeWav } from '../support/wav';
 
 describe('getPeaks', () => {
   async function getPeaks({ engine, finishJob }, startFrame, endFrame, peakCount) {

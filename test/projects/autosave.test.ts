@@ -1,6 +1,7 @@
 import { AUTOSAVE_DELAY_MS } from '../../src/session/library/autosave';
 import { createFaults } from '../support/faults';
-import { addLoop, applyEdit, launchAfterCrash, relaunchSession } from '../support/projects';
+import { launchAfterCrash, relaunchSession } from '../support/launches';
+import { addLoop, applyEdit } from '../support/projects';
 import { startSessionHarness } from '../support/sessionHarness';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));

@@ -3,20 +3,18 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { getAudioFilePath } from '../../src/storage/paths';
+import { createBackup, readZip, restoreBackup } from '../support/archives';
 import { createTemporaryDirectory } from '../support/cleanup';
 import {
-  createBackup,
   getProjectNames,
   openNewestProject,
   playProject,
-  readZip,
-  restoreBackup,
   startWithSong,
 } from '../support/projects';
 import { startSessionHarness } from '../support/sessionHarness';
 import { getMaxDifference } from '../support/signals';
-import { encodeWav } from '../support/wav';
 
 const CENTRAL_HEADER_SIGNATURE = Buffer.from('PK\x01\x02');
 

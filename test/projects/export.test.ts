@@ -6,24 +6,22 @@ import path from 'node:path';
 import { createClickPattern } from '../../src/domain/clickPattern';
 import { updateTrack } from '../../src/domain/loop';
 import { getAudioFilePath } from '../../src/storage/paths';
+import { decodeStems, readZip } from '../support/archives';
 import { createTemporaryDirectory } from '../support/cleanup';
 import { createFaults } from '../support/faults';
+import { relaunchSession } from '../support/launches';
 import {
   addLoop,
   addPad,
   addPattern,
   applyEdit,
-  BAR_FRAMES,
-  BAR_TICKS,
-  decodeStems,
   playProject,
-  readZip,
-  relaunchSession,
   saveWithName,
   startWithSong,
 } from '../support/projects';
 import { startSessionHarness } from '../support/sessionHarness';
 import { createNoise, createSine, getMaxDifference, getPeak } from '../support/signals';
+import { BAR_FRAMES, BAR_TICKS } from '../support/timing';
 import { decodeWav } from '../support/wav';
 
 const LSB = 2 ** -23;

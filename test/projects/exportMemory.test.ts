@@ -2,11 +2,12 @@ import fs from 'node:fs';
 import v8 from 'node:v8';
 import vm from 'node:vm';
 
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { addTake } from '../../src/domain/addTake';
 import { getAudioFilePath } from '../../src/storage/paths';
-import { applyEdit, BAR_TICKS } from '../support/projects';
+import { applyEdit } from '../support/projects';
 import { startSessionHarness } from '../support/sessionHarness';
-import { encodeWav } from '../support/wav';
+import { BAR_TICKS } from '../support/timing';
 
 const BPM = 240;
 const FORMAT = { sampleRate: 48_000, channelCount: 2, frameCount: 64 * 48_000 };

@@ -4,16 +4,10 @@ import fs from 'node:fs';
 import { updateTrack } from '../../src/domain/loop';
 import { getAudioFiles } from '../../src/domain/project';
 import { getAudioFilePath } from '../../src/storage/paths';
+import { createBackup, restoreBackup } from '../support/archives';
 import { createFaults } from '../support/faults';
-import {
-  answerOperation,
-  applyEdit,
-  createBackup,
-  launchAfterCrash,
-  restoreBackup,
-  startWithSong,
-  tapTrack,
-} from '../support/projects';
+import { launchAfterCrash } from '../support/launches';
+import { answerOperation, applyEdit, startWithSong, tapTrack } from '../support/projects';
 import { createSineSource } from '../support/signals';
 
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;

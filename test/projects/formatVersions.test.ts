@@ -5,14 +5,10 @@ import path from 'node:path';
 
 import { BACKUP_FORMAT_VERSION } from '../../src/export/backupManifest';
 import { SCHEMA_VERSION } from '../../src/storage/schema';
+import { restoreBackup } from '../support/archives';
 import { createTemporaryDirectory } from '../support/cleanup';
-import {
-  openNewestProject,
-  playProject,
-  relaunchSession,
-  restoreBackup,
-  saveWithName,
-} from '../support/projects';
+import { relaunchSession } from '../support/launches';
+import { openNewestProject, playProject, saveWithName } from '../support/projects';
 import { startSessionHarness } from '../support/sessionHarness';
 import { getToneAmplitude } from '../support/signals';
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { updateTrack } from '../../src/domain/loop';
 import { NewerDatabaseError } from '../../src/storage/openDatabase';
+import { relaunchSession } from '../support/launches';
 import {
   addLoop,
   applyEdit,
@@ -11,7 +12,6 @@ import {
   listProjectFiles,
   openNewestProject,
   playProject,
-  relaunchSession,
   saveWithName,
   startWithSong,
 } from '../support/projects';

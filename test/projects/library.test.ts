@@ -2,21 +2,21 @@ import fs from 'node:fs';
 
 import { getAudioFilePath } from '../../src/storage/paths';
 import { createFaults } from '../support/faults';
+import { relaunchSession } from '../support/launches';
 import {
   addLoop,
   answerOperation,
   applyEdit,
-  BAR_FRAMES,
   getProjectNames,
   listProjectFiles,
   openNewestProject,
   playProject,
-  relaunchSession,
   saveWithName,
   startWithSong,
 } from '../support/projects';
 import { startSessionHarness } from '../support/sessionHarness';
 import { getMaxDifference, getPeak } from '../support/signals';
+import { BAR_FRAMES } from '../support/timing';
 
 const startNewProject = (harness) => harness.finishTask(harness.session.library.openNewProject());
 

@@ -1,10 +1,11 @@
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { getLoopAudioId } from '../../src/domain/loop';
 import { stretchLoops } from '../../src/domain/tempo';
-import { addLoop, applyEdit, relaunchSession, saveWithName } from '../support/projects';
+import { relaunchSession } from '../support/launches';
+import { addLoop, applyEdit, saveWithName } from '../support/projects';
 import { startSamplerHarness } from '../support/samplerHarness';
 import { startSessionHarness } from '../support/sessionHarness';
 import { createSineSource } from '../support/signals';
-import { encodeWav } from '../support/wav';
 
 test.each([
   [240, 0.9],

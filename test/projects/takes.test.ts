@@ -5,16 +5,15 @@ import { getProjectDirectory } from '../../src/storage/paths';
 import { createTemporaryDirectory } from '../support/cleanup';
 import { createFaults } from '../support/faults';
 import { runWithFileSizeLimit } from '../support/fileSizeLimit';
+import { launchAfterCrash, relaunchSession } from '../support/launches';
 import {
   addLoop,
   answerOperation,
   applyEdit,
   getProjectNames,
-  launchAfterCrash,
   listProjectFiles,
   openNewestProject,
   playProject,
-  relaunchSession,
   saveWithName,
   tapTrack,
 } from '../support/projects';

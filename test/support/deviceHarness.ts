@@ -42,7 +42,6 @@ export async function startDeviceHarness(options = {}) {
     deviceCalls,
     pollEvents,
     getDeviceState: session.device.getState,
-    getToastMessages: () => harness.toasts.map((toast) => toast.message),
     isPlaying: () => session.engine.readSnapshot()[SnapshotIndex.isPlaying] === 1,
     isStreamOpen: () => harness.soundCard.getStream() !== null,
 

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { createAudioEngine } from '../../modules/audio-engine/src';
 import { createHardware } from './hardware';
-import { encodeWav } from './wav';
 
 /**
  * The real engine with its stream running, driven through `AudioEngine`. Takes the options of

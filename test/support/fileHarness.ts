@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { createEngineHarness } from './engineHarness';
-import { decodeWav, encodeWav } from './wav';
+import { decodeWav } from './wav';
 
 /** An engine harness for the jobs on files. Takes the options of `createEngineHarness`. */
 export function createFileHarness(options = {}) {

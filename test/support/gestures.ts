@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -17,4 +17,9 @@ export function dragControl(label: string, distances: number[], speed = FAST_DRA
 
 export function doubleTapControl(label: string): void {
   act(() => fireGestureHandler(getByGestureTestId(`${label} double tap`)));
+}
+
+/** Does what a screen reader does when the player chooses the action `actionName`. */
+export function performAccessibilityAction(element, actionName: string): void {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
 }

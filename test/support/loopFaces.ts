@@ -25,7 +25,7 @@ export function touchButton(name) {
 }
 
 /** Long-presses loop 1 and waits for the box to turn. */
-export async function openLoopAdjust(app) {
+async function openLoopAdjust(app) {
   const release = touchButton('Loop 1, playing');
   await app.advanceTime(LONG_PRESS_DELAY_MS);
   release();

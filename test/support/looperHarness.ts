@@ -2,16 +2,8 @@ import fs from 'node:fs';
 
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import { createEngineHarness } from './engineHarness';
-import { createSignal } from './signals';
+import { BAR_TICKS } from './timing';
 import { decodeWav } from './wav';
-
-export const BEAT_TICKS = 1440;
-export const BAR_TICKS = 4 * BEAT_TICKS;
-/** At 120 BPM and 48 kHz, the harness's defaults. */
-export const BEAT_FRAMES = 24_000;
-export const BAR_FRAMES = 4 * BEAT_FRAMES;
-/** Every fade is over after this many frames: 5 ms. */
-export const FADE_FRAMES = 240;
 
 export const TAKE_DIRECTORY = 'documents/projects/project';
 
@@ -20,10 +12,6 @@ export const getSmoothToneSample = (frame) =>
   0.5 * Math.cos((2 * Math.PI * 110.125 * frame) / 48_000);
 /** A larger step in `getSmoothToneSample` is a click. */
 export const MAX_SMOOTH_STEP = 0.02;
-
-export function createImpulse(frameCount, impulseFrame = 0) {
-  return createSignal(frameCount, (frame) => (frame === impulseFrame ? 0.5 : 0));
-}
 
 /** An engine harness with defaults for the looper's commands, which it sends for track 0. */
 export function createLooperHarness(options = {}) {

@@ -80,6 +80,11 @@ export async function startLooperSession({ project = {}, isPlaying = true, ...op
     finishTake: () => harness.processFrames(FINISH_FRAMES),
     getTrackStates: () => looper.tracks.map((actor) => getTrackState(actor.getSnapshot())),
     getLoop: (trackIndex) => harness.getProject().tracks[trackIndex].loop,
-    getToastMessages: () => harness.toasts.map(({ message }) => message),
   };
+}
+
+/** A playing session whose track 1 holds one bar, recorded from `takeFrame`, which is bar 2. */
+export async function startWithLoop(options) {
+  const harness = await startLooperSession(options);
+  return { ...harness, takeFrame: await harness.recordLoop(0, 1) };
 }

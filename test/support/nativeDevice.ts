@@ -1,6 +1,7 @@
 import koffi from 'koffi';
 
 import { ENGINE_LIBRARY_PATH } from '../../dev/engine/buildEngine';
+import { SnapshotIndex } from '../../modules/audio-engine/src';
 
 const library = koffi.load(ENGINE_LIBRARY_PATH);
 const defineStructPointer = (members) => koffi.pointer(koffi.struct(members));
@@ -87,4 +88,10 @@ export function readMidiMessages(nativeEngine) {
     });
   }
   return messages;
+}
+
+export const convertFramesToNs = (frames) => Math.round((frames * 1e9) / 48_000);
+
+export function getReportedFrames(engine) {
+  return Math.round(engine.readSnapshot()[SnapshotIndex.reportedRoundTripSeconds] * 48_000);
 }

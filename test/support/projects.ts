@@ -1,23 +1,18 @@
-import { unzipSync } from 'fflate';
 import fs from 'node:fs';
 
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import { addTake } from '../../src/domain/addTake';
 import { updateAt } from '../../src/domain/arrays';
 import { convertTicksToSeconds, getMeter } from '../../src/domain/musicalTime';
 import { assignSource, createSampleSource } from '../../src/domain/pad';
 import { getAudioFilePath, getProjectDirectory } from '../../src/storage/paths';
-import { createTemporaryDirectory } from './cleanup';
 import { startSessionHarness } from './sessionHarness';
 import { createNoise } from './signals';
-import { decodeWav, encodeWav } from './wav';
-
-/** At 120 BPM, 4/4 and 48 kHz. */
-export const BAR_FRAMES = 96_000;
-export const BAR_TICKS = 5760;
+import { BAR_FRAMES, BAR_TICKS } from './timing';
 
 /** Writes `channels` into the open project's directory. */
-export function writeAudioFile(harness, id, channels, sampleRate = 48_000) {
+function writeAudioFile(harness, id, channels, sampleRate = 48_000) {
   const path = harness.resolvePath(getAudioFilePath(harness.getProject().id, id));
   fs.writeFileSync(path, encodeWav(channels, sampleRate));
   return { id, sampleRate, channelCount: channels.length, frameCount: channels[0].length };
@@ -78,12 +73,6 @@ export async function startWithSong(options) {
   return harness;
 }
 
-/** Ends the session without any further write, and starts another on the same data. */
-export function relaunchSession(harness, options) {
-  harness.close();
-  return startSessionHarness({ ...options, dataDirectory: harness.dataDirectory });
-}
-
 /** Plays the open project from 1:1, after any gain ramp has ended, and returns the left output. */
 export async function playProject(harness, frameCount = BAR_FRAMES) {
   await harness.processFrames(9600);
@@ -111,29 +100,6 @@ export function listProjectFiles(harness, projectId = harness.getProject().id) {
   return fs.existsSync(directory) ? fs.readdirSync(directory).sort() : null;
 }
 
-/** The entries of a zip by name, read independently of the library that wrote it. */
-export function readZip(bytes) {
-  const entries = Object.entries(unzipSync(bytes));
-  return Object.fromEntries(entries.map(([name, content]) => [name, Buffer.from(content)]));
-}
-
-/** The decoded WAV files of a zip by name. */
-export function decodeStems(entries) {
-  const wavNames = Object.keys(entries).filter((name) => name.endsWith('.wav'));
-  return Object.fromEntries(wavNames.map((name) => [name, decodeWav(entries[name])]));
-}
-
-export async function createBackup(harness) {
-  harness.session.navigation.goToFace('projects');
-  await harness.finishTask(harness.session.library.backUpProject());
-  return harness.sharedFiles.at(-1).bytes;
-}
-
-export async function restoreBackup(harness, bytes) {
-  harness.addFileToPick('backup.zip', bytes);
-  await harness.finishTask(harness.session.library.restoreProject());
-}
-
 /** Opens the project at the top of the list and returns it. */
 export async function openNewestProject(harness) {
   const { library } = harness.session;
@@ -146,21 +112,4 @@ export async function openNewestProject(harness) {
 export async function tapTrack(harness, trackIndex) {
   harness.session.looper.tracks[trackIndex].send({ type: 'padActivated' });
   await harness.waitUntilIdle();
-}
-
-/** Starts a session on a copy of the data as it is now, which is what a killed process leaves. */
-export function launchAfterCrash(harness, options) {
-  const dataDirectory = createTemporaryDirectory();
-  fs.cpSync(harness.dataDirectory, dataDirectory, { recursive: true });
-  return startSessionHarness({ ...options, dataDirectory });
-}
-
-/** Lets `prepare` edit a new project, and returns the data directory from which it reopens. */
-export async function prepareDataDirectory(prepare) {
-  const harness = await startSessionHarness();
-  await prepare(harness);
-  harness.system.setState({ isForeground: false });
-  await harness.waitUntilIdle();
-  harness.close();
-  return harness.dataDirectory;
 }

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import { renderApp } from './appHarness';
-import { encodeWav } from './wav';
 
 /** The rendered app, turned to the Sampler face. */
 export async function openSamplerFace(options) {

@@ -1,6 +1,6 @@
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import { startSessionHarness } from './sessionHarness';
-import { encodeWav } from './wav';
 
 /** Puts the picker itself in the prompt's `content`, where a test can reach it. */
 const VIEWS = {

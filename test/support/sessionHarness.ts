@@ -105,6 +105,7 @@ export function createSessionHarness(options = {}) {
     waitUntil,
     processFrames,
     getProject: session.projectStore.getProject,
+    getToastMessages: () => log.toasts.map(({ message }) => message),
     getPrompt: () => session.prompts.getState().prompts.at(-1),
 
     /** Polls until `promise` settles, and returns it. No audio is processed. */

@@ -93,3 +93,7 @@ export function createConstant(value, frameCount) {
 export function findEndFrame(samples) {
   return samples.findLastIndex((sample) => sample !== 0) + 1;
 }
+
+export function createImpulse(frameCount, impulseFrame = 0) {
+  return createSignal(frameCount, (frame) => (frame === impulseFrame ? 0.5 : 0));
+}

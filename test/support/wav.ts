@@ -1,21 +1,5 @@
 import { WaveFile } from 'wavefile';
 
-// wavefile handles the header only: under Jest it takes 25 µs to convert a sample.
-
-/** Encodes one array of samples per channel as a 32-bit float WAV file. */
-export function encodeWav(channels, sampleRate) {
-  const samples = new Float32Array(channels.length * channels[0].length);
-  channels.forEach((channel, channelIndex) => {
-    channel.forEach((sample, frame) => (samples[frame * channels.length + channelIndex] = sample));
-  });
-  const emptyFile = new WaveFile();
-  emptyFile.fromScratch(channels.length, sampleRate, '32f', []);
-  const bytes = Buffer.concat([emptyFile.toBuffer(), new Uint8Array(samples.buffer)]);
-  bytes.writeUInt32LE(bytes.length - 8, 4); // The RIFF chunk's size.
-  bytes.writeUInt32LE(samples.byteLength, bytes.length - samples.byteLength - 4);
-  return bytes;
-}
-
 /** Decodes a 32-bit float or signed integer WAV file, independently of the engine's reader. */
 export function decodeWav(bytes) {
   const file = new WaveFile(new Uint8Array(bytes));

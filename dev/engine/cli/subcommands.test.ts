@@ -4,9 +4,10 @@ import path from 'node:path';
 
 import { createTemporaryDirectory } from '../../../test/support/cleanup';
 import { createSine, getToneAmplitude } from '../../../test/support/signals';
-import { decodeWav, encodeWav } from '../../../test/support/wav';
+import { decodeWav } from '../../../test/support/wav';
 import { PROJECT_DIRECTORY } from '../buildEngine';
 import { runWithFileEngine } from '../fileEngine';
+import { encodeWav } from '../wavFiles';
 import { SUBCOMMANDS } from './subcommands';
 
 /** The input is one second of 440 Hz at 44.1 kHz. */

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getButton } from '../../../test/support/appHarness';
+import { performAccessibilityAction } from '../../../test/support/gestures';
 import {
   beginDrag,
   getBracketSample,
@@ -10,7 +11,7 @@ import {
   renderLoopAdjust,
   touchButton,
 } from '../../../test/support/loopFaces';
-import { BAR_FRAMES, BEAT_FRAMES } from '../../../test/support/loopProjects';
+import { BAR_FRAMES, BEAT_FRAMES } from '../../../test/support/timing';
 import { REPEAT_DELAY_MS, REPEAT_INTERVAL_MS } from '../../controls/pressTracker';
 
 const createSilence = (frameCount) => [new Float32Array(frameCount)];
@@ -61,9 +62,7 @@ test('repeats a held nudge button, as one undo step', async () => {
 test('moves a bracket by screen reader', async () => {
   const app = await renderLoopAdjust();
 
-  fireEvent(screen.getByRole('adjustable', { name: 'Loop end' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'decrement' },
-  });
+  performAccessibilityAction(screen.getByRole('adjustable', { name: 'Loop end' }), 'decrement');
 
   expect(app.getProject().tracks[0].loop.trimEndSample).toBe(3 * BEAT_FRAMES);
   expect(screen.getByText('3 BEATS · 1.500 s')).toBeOnTheScreen();

@@ -2,8 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/support/appHarness';
 import { convertGainToDb, getPeak } from '../../../test/support/signals';
-
-const STEP_FRAMES = 12_000; // An eighth note at 120 BPM and 48 kHz.
+import { CLICK_STEP_FRAMES } from '../../../test/support/timing';
 
 async function openMasterFace() {
   const app = await renderApp();
@@ -18,10 +17,10 @@ async function typeGain(app, label, gainDb) {
 }
 
 async function measureFirstStepDb(app) {
-  await app.processFrames(STEP_FRAMES);
+  await app.processFrames(CLICK_STEP_FRAMES);
   const startFrame = app.soundCard.getFrame();
   await app.pressControl('Play');
-  await app.processFrames(STEP_FRAMES / 2);
+  await app.processFrames(CLICK_STEP_FRAMES / 2);
   await app.pressControl('Stop');
   return convertGainToDb(getPeak(app.soundCard.getOutput(startFrame)));
 }

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { getButton } from '../../../test/support/appHarness';
-import { dragControl } from '../../../test/support/gestures';
+import { dragControl, performAccessibilityAction } from '../../../test/support/gestures';
 import { renderLooperApp, touchButton } from '../../../test/support/loopFaces';
-import { BAR_FRAMES, BEAT_FRAMES } from '../../../test/support/loopProjects';
 import { getPeak } from '../../../test/support/signals';
+import { BAR_FRAMES, BEAT_FRAMES } from '../../../test/support/timing';
 
 /** Records one bar after the count-in and returns just after its end. */
 async function renderWithLoop(options) {
@@ -49,9 +49,7 @@ test('clears a loop after a double tap and a confirmation', async () => {
 test('opens Loop-Adjust by screen reader', async () => {
   const app = await renderWithLoop();
 
-  fireEvent(getButton('Loop 1, playing'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Adjust loop' },
-  });
+  performAccessibilityAction(getButton('Loop 1, playing'), 'Adjust loop');
   await app.advanceTime(1500);
 
   expect(getButton('PLAY LOOP')).toBeOnTheScreen();

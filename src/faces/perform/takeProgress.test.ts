@@ -1,4 +1,4 @@
-import { BAR_TICKS, BEAT_TICKS } from '../../../test/support/loopProjects';
+import { BAR_TICKS, BEAT_TICKS } from '../../../test/support/timing';
 import { getMeter } from '../../domain/musicalTime';
 import { getTakeCaption, getTakeSpanTicks } from './takeProgress';
 

@@ -4,9 +4,9 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getButton } from '../../../test/support/appHarness';
-import { dragControl } from '../../../test/support/gestures';
+import { dragControl, performAccessibilityAction } from '../../../test/support/gestures';
+import { getBankRegions } from '../../../test/support/projectFixtures';
 import { openSamplerFace } from '../../../test/support/samplerFace';
-import { getBankRegions } from '../../../test/support/samplerProjects';
 import { getPeak } from '../../../test/support/signals';
 import { createToneSequence } from '../../../test/support/toneSequence';
 import { addPatternHit } from '../../domain/padPattern';
@@ -114,9 +114,7 @@ describe('the display', () => {
   test('a screen reader moves a bracket', async () => {
     await openWithSlices();
 
-    fireEvent(getSlider('Sample end'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'decrement' },
-    });
+    performAccessibilityAction(getSlider('Sample end'), 'decrement');
 
     expect(getSlider('Sample end')).toHaveAccessibilityValue({ text: '0.245 seconds' });
   });

@@ -1,9 +1,9 @@
 import { HEADPHONES_ROUTE, INTERFACE_ROUTE } from '../../../dev/stand-ins/simulatedDevice';
 import { readLoopFile, startDeviceHarness } from '../../../test/support/deviceHarness';
 import { findAttackFrames, getPeak } from '../../../test/support/signals';
+import { BAR_FRAMES } from '../../../test/support/timing';
 import { getStoredRoundTripSeconds } from './routeRules';
 
-const BAR_FRAMES = 96_000;
 const MISREPORTING_DEVICE = { reportedRoundTripFrames: 1000, loopbackFrames: 2050 };
 
 async function measureLatency(harness) {

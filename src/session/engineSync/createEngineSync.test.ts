@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 
+import { encodeWav } from '../../../dev/engine/wavFiles';
 import { SPEAKER_ROUTE } from '../../../dev/stand-ins/simulatedDevice';
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { startSessionHarness } from '../../../test/support/sessionHarness';
 import { createSine, getToneAmplitude } from '../../../test/support/signals';
-import { encodeWav } from '../../../test/support/wav';
 import { assignSource, createSampleSource } from '../../domain/pad';
 import { getAudioFilePath, getProjectDirectory } from '../../storage/paths';
 

@@ -3,7 +3,7 @@ import {
   playUntil,
   startLooperSession,
 } from '../../../test/support/looperSession';
-import { BAR_FRAMES, BAR_TICKS } from '../../../test/support/loopProjects';
+import { BAR_FRAMES, BAR_TICKS } from '../../../test/support/timing';
 
 async function captureAt(harness, barPosition) {
   await playUntil(harness, barPosition * BAR_FRAMES);

@@ -1,11 +1,12 @@
+import { relaunchSession } from '../../../test/support/launches';
 import {
   getPlaybackError,
   playUntil,
   startLooperSession,
 } from '../../../test/support/looperSession';
-import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES } from '../../../test/support/loopProjects';
-import { playProject, relaunchSession, saveWithName } from '../../../test/support/projects';
+import { playProject, saveWithName } from '../../../test/support/projects';
 import { getMaxDifference, getPeak } from '../../../test/support/signals';
+import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES } from '../../../test/support/timing';
 import { getTrim } from '../../domain/trim';
 
 /** The take is bars 1 and 2, so its sample n is input frame `TAKE_FRAME + n`. */

@@ -1,18 +1,8 @@
-import {
-  getPlaybackError,
-  playUntil,
-  startLooperSession,
-} from '../../../test/support/looperSession';
-import { BAR_FRAMES, BEAT_FRAMES } from '../../../test/support/loopProjects';
+import { getPlaybackError, playUntil, startWithLoop } from '../../../test/support/looperSession';
+import { BAR_FRAMES, BEAT_FRAMES } from '../../../test/support/timing';
 
 /** Beat 3 of bar `barIndex`. The take is bar 1. */
 const getMidBarFrame = (barIndex) => barIndex * BAR_FRAMES + 2 * BEAT_FRAMES;
-
-async function startWithLoop(options) {
-  const harness = await startLooperSession(options);
-  await harness.recordLoop(0, 1);
-  return harness;
-}
 
 /** Overdubs beats 2 and 3 of a bar. */
 async function overdubBar(harness, barIndex) {

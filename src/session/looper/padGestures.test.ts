@@ -2,16 +2,11 @@ import {
   getPlaybackError,
   playUntil,
   startLooperSession,
+  startWithLoop,
 } from '../../../test/support/looperSession';
-import { BAR_FRAMES, BEAT_FRAMES } from '../../../test/support/loopProjects';
 import { getPeak } from '../../../test/support/signals';
+import { BAR_FRAMES, BEAT_FRAMES } from '../../../test/support/timing';
 import { DOUBLE_TAP_TIMEOUT_MS } from './trackMachine';
-
-async function startWithLoop() {
-  const harness = await startLooperSession();
-  const takeFrame = await harness.recordLoop(0, 1);
-  return { ...harness, takeFrame };
-}
 
 afterEach(() => jest.useRealTimers());
 

@@ -4,9 +4,9 @@ import {
   playUntil,
   startLooperSession,
 } from '../../../test/support/looperSession';
-import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES, BEAT_TICKS } from '../../../test/support/loopProjects';
-import { addSound } from '../../../test/support/samplerProjects';
+import { addSound } from '../../../test/support/projectFixtures';
 import { getPeak } from '../../../test/support/signals';
+import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES, BEAT_TICKS } from '../../../test/support/timing';
 import { getBaseCycleTicks } from '../../domain/loop';
 
 test('moves a track from armed through recording to playing', async () => {

@@ -3,18 +3,14 @@ import {
   getPlaybackError,
   playUntil,
   startLooperSession,
+  startWithLoop,
 } from '../../../test/support/looperSession';
-import { BAR_FRAMES, BEAT_FRAMES, createEmptyProject } from '../../../test/support/loopProjects';
+import { createEmptyProject } from '../../../test/support/projectFixtures';
 import { findAttackFrames } from '../../../test/support/signals';
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
+import { BAR_FRAMES, BEAT_FRAMES } from '../../../test/support/timing';
 import { convertTicksToSeconds } from '../../domain/musicalTime';
 import { TAP_TIMEOUT_MS } from '../../domain/tempo';
-
-async function startWithLoop() {
-  const harness = await startLooperSession();
-  await harness.recordLoop(0, 1);
-  return harness;
-}
 
 async function changeTempo(harness, bpm, answer) {
   harness.session.tempo.commitBpm(bpm);

@@ -1,6 +1,6 @@
 import { createDrumBreak } from '../../../dev/stand-ins/drumBreak';
+import { getBankRegions } from '../../../test/support/projectFixtures';
 import { startSamplerHarness } from '../../../test/support/samplerHarness';
-import { getBankRegions } from '../../../test/support/samplerProjects';
 import { getPeak } from '../../../test/support/signals';
 import { LIMITER_DELAY_FRAMES } from '../../../modules/audio-engine/src';
 

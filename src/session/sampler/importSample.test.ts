@@ -2,10 +2,11 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { encodeWav } from '../../../dev/engine/wavFiles';
 import { EngineError } from '../../../modules/audio-engine/src';
 import { createTemporaryDirectory } from '../../../test/support/cleanup';
+import { addSound, EMPTY_PROJECT } from '../../../test/support/projectFixtures';
 import { startSamplerHarness } from '../../../test/support/samplerHarness';
-import { addSound, EMPTY_PROJECT } from '../../../test/support/samplerProjects';
 import {
   createSignal,
   createSine,
@@ -14,7 +15,6 @@ import {
   getPeak,
   getToneAmplitude,
 } from '../../../test/support/signals';
-import { encodeWav } from '../../../test/support/wav';
 import { getProjectDirectory } from '../../storage/paths';
 
 const TONE = createSine(1000, 48_000);

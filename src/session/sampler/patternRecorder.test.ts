@@ -1,9 +1,8 @@
 import { startSamplerHarness } from '../../../test/support/samplerHarness';
 import { createSignal, findAttackFrames, getPeak } from '../../../test/support/signals';
+import { BAR_FRAMES } from '../../../test/support/timing';
 
-/** At 120 BPM in 4/4. */
-const SIXTEENTH = 6000;
-const BAR = 96_000;
+const SIXTEENTH_FRAMES = BAR_FRAMES / 16;
 
 /** Pads 0 and 1 hold a constant level for `soundFrameCount`, and PATTERN REC has started at 1:1. */
 async function startRecording({ soundFrameCount = 500, ...options } = {}) {
@@ -33,49 +32,54 @@ async function startRecording({ soundFrameCount = 500, ...options } = {}) {
 test('a late hit repeats on its sixteenth every two bars', async () => {
   const harness = await startRecording();
 
-  await harness.tapPadAt(SIXTEENTH + 1000);
+  await harness.tapPadAt(SIXTEENTH_FRAMES + 1000);
 
-  expect(await harness.findAttacksUntil(5 * BAR)).toEqual([
-    SIXTEENTH + 1000,
-    2 * BAR + SIXTEENTH,
-    4 * BAR + SIXTEENTH,
+  expect(await harness.findAttacksUntil(5 * BAR_FRAMES)).toEqual([
+    SIXTEENTH_FRAMES + 1000,
+    2 * BAR_FRAMES + SIXTEENTH_FRAMES,
+    4 * BAR_FRAMES + SIXTEENTH_FRAMES,
   ]);
 });
 
 test('an early hit does not sound twice in the pass that records it', async () => {
   const harness = await startRecording();
 
-  await harness.tapPadAt(SIXTEENTH - 2500);
+  await harness.tapPadAt(SIXTEENTH_FRAMES - 2500);
 
-  expect(await harness.findAttacksUntil(3 * BAR)).toEqual([SIXTEENTH - 2500, 2 * BAR + SIXTEENTH]);
+  expect(await harness.findAttacksUntil(3 * BAR_FRAMES)).toEqual([
+    SIXTEENTH_FRAMES - 2500,
+    2 * BAR_FRAMES + SIXTEENTH_FRAMES,
+  ]);
 });
 
 test('a hit is recorded where the player heard the beat', async () => {
-  const harness = await startRecording({ outputLatencyFrames: SIXTEENTH });
+  const harness = await startRecording({ outputLatencyFrames: SIXTEENTH_FRAMES });
 
-  await harness.tapPadAt(3 * SIXTEENTH);
+  await harness.tapPadAt(3 * SIXTEENTH_FRAMES);
 
-  expect((await harness.findAttacksUntil(3 * BAR))[1]).toBe(2 * BAR + 2 * SIXTEENTH);
+  expect((await harness.findAttacksUntil(3 * BAR_FRAMES))[1]).toBe(
+    2 * BAR_FRAMES + 2 * SIXTEENTH_FRAMES,
+  );
 });
 
 test('a further pass adds its hits', async () => {
   const harness = await startRecording();
 
-  await harness.tapPadAt(SIXTEENTH);
-  await harness.tapPadAt(3 * BAR, 1);
+  await harness.tapPadAt(SIXTEENTH_FRAMES);
+  await harness.tapPadAt(3 * BAR_FRAMES, 1);
 
-  expect((await harness.findAttacksUntil(6 * BAR)).slice(-2)).toEqual([
-    4 * BAR + SIXTEENTH,
-    5 * BAR,
+  expect((await harness.findAttacksUntil(6 * BAR_FRAMES)).slice(-2)).toEqual([
+    4 * BAR_FRAMES + SIXTEENTH_FRAMES,
+    5 * BAR_FRAMES,
   ]);
 });
 
 test('undo removes one pass', async () => {
   const harness = await startRecording();
-  await harness.tapPadAt(SIXTEENTH);
-  await harness.tapPadAt(BAR);
-  await harness.tapPadAt(2 * BAR + 2 * SIXTEENTH, 1);
-  await harness.tapPadAt(3 * BAR, 1);
+  await harness.tapPadAt(SIXTEENTH_FRAMES);
+  await harness.tapPadAt(BAR_FRAMES);
+  await harness.tapPadAt(2 * BAR_FRAMES + 2 * SIXTEENTH_FRAMES, 1);
+  await harness.tapPadAt(3 * BAR_FRAMES, 1);
   await harness.processFrames(1000);
 
   harness.session.history.undo();
@@ -85,11 +89,11 @@ test('undo removes one pass', async () => {
 
 test('a hit after a knob turn is its own undo step', async () => {
   const harness = await startRecording();
-  await harness.tapPadAt(SIXTEENTH);
+  await harness.tapPadAt(SIXTEENTH_FRAMES);
   await harness.processFrames(1000);
   harness.sampler.editor.changeSetting('gainDb', -6);
   harness.sampler.editor.endSettingChange('gainDb');
-  await harness.tapPadAt(BAR);
+  await harness.tapPadAt(BAR_FRAMES);
   await harness.processFrames(1000);
 
   harness.session.history.undo();
@@ -100,42 +104,48 @@ test('a hit after a knob turn is its own undo step', async () => {
 
 test('after Stop a pattern starts with the bar of its first hit', async () => {
   const harness = await startRecording();
-  await harness.tapPadAt(3 * BAR + SIXTEENTH);
+  await harness.tapPadAt(3 * BAR_FRAMES + SIXTEENTH_FRAMES);
   await harness.processFrames(1000);
   await harness.renderOutput(1000, harness.session.transport.togglePlayback);
 
-  const output = await harness.renderOutput(2 * BAR, harness.session.transport.togglePlayback);
+  const output = await harness.renderOutput(
+    2 * BAR_FRAMES,
+    harness.session.transport.togglePlayback,
+  );
 
-  expect(findAttackFrames(output)).toEqual([SIXTEENTH]);
+  expect(findAttackFrames(output)).toEqual([SIXTEENTH_FRAMES]);
 });
 
 test('a gate pad repeats for as long as it was held', async () => {
   const harness = await startRecording({ soundFrameCount: 48_000 });
   harness.sampler.editor.cycleMode();
-  await harness.advanceTo(SIXTEENTH);
+  await harness.advanceTo(SIXTEENTH_FRAMES);
   harness.sampler.pads.pressPad(0);
-  await harness.advanceTo(4 * SIXTEENTH);
+  await harness.advanceTo(4 * SIXTEENTH_FRAMES);
   harness.sampler.pads.releasePad(0);
-  await harness.advanceTo(2 * BAR);
+  await harness.advanceTo(2 * BAR_FRAMES);
 
-  const output = await harness.renderOutput(BAR);
+  const output = await harness.renderOutput(BAR_FRAMES);
 
-  expect(output.findLastIndex((sample) => sample > 0.24) / SIXTEENTH).toBeCloseTo(4, 1);
+  expect(output.findLastIndex((sample) => sample > 0.24) / SIXTEENTH_FRAMES).toBeCloseTo(4, 1);
 });
 
 test('ON mutes the pattern', async () => {
   const harness = await startRecording();
-  await harness.tapPadAt(SIXTEENTH);
-  await harness.advanceTo(BAR);
+  await harness.tapPadAt(SIXTEENTH_FRAMES);
+  await harness.advanceTo(BAR_FRAMES);
 
-  const output = await harness.renderOutput(2 * BAR, harness.sampler.patternRecorder.togglePattern);
+  const output = await harness.renderOutput(
+    2 * BAR_FRAMES,
+    harness.sampler.patternRecorder.togglePattern,
+  );
 
   expect(getPeak(output)).toBe(0);
 });
 
 test('Stop ends the recording', async () => {
   const harness = await startRecording();
-  await harness.advanceTo(BAR);
+  await harness.advanceTo(BAR_FRAMES);
 
   await harness.renderOutput(1000, harness.session.transport.togglePlayback);
 
@@ -146,7 +156,7 @@ test('pads are not recorded once REC is off', async () => {
   const harness = await startRecording();
   harness.sampler.patternRecorder.toggleRecording();
 
-  await harness.tapPadAt(SIXTEENTH);
+  await harness.tapPadAt(SIXTEENTH_FRAMES);
   await harness.processFrames(1000);
 
   expect(harness.getProject().pattern).toBeNull();

@@ -1,5 +1,5 @@
+import { addSound } from '../../../test/support/projectFixtures';
 import { startSamplerHarness } from '../../../test/support/samplerHarness';
-import { addSound } from '../../../test/support/samplerProjects';
 import {
   createSineSource,
   findAttackFrames,

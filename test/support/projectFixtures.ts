@@ -1,12 +1,8 @@
 import { addLoopTake } from '../../src/domain/loop';
 import { convertTicksToSeconds } from '../../src/domain/musicalTime';
+import { assignSource, createSampleSource } from '../../src/domain/pad';
 import { createProject } from '../../src/domain/project';
-
-/** In 4/4. At 120 BPM and 48 kHz a beat is 24,000 frames and a bar 96,000. */
-export const BEAT_TICKS = 1440;
-export const BAR_TICKS = 4 * BEAT_TICKS;
-export const BEAT_FRAMES = 24_000;
-export const BAR_FRAMES = 4 * BEAT_FRAMES;
+import { BAR_TICKS } from './timing';
 
 export function createEmptyProject(changes = {}) {
   return {
@@ -14,6 +10,8 @@ export function createEmptyProject(changes = {}) {
     ...changes,
   };
 }
+
+export const EMPTY_PROJECT = createEmptyProject();
 
 /** Adds a mono take at the project's tempo. No audio file is written. */
 export function addLoop(project, options = {}) {
@@ -26,4 +24,17 @@ export function addLoop(project, options = {}) {
 
 export function createLoopProject(options) {
   return addLoop(createEmptyProject(), options);
+}
+
+/** Puts a 48 kHz source on a pad. No file backs it. */
+export function addSound(project, padIndex, frameCount = 8000, id = `source-${padIndex}`) {
+  const audioFile = { id, sampleRate: 48_000, channelCount: 1, frameCount };
+  return assignSource(project, padIndex, createSampleSource(audioFile, 'file', `${id}.wav`), 0);
+}
+
+/** `[startSample, endSample]` of each pad of bank A or B; null for an empty pad. */
+export function getBankRegions(project, bankIndex = 0) {
+  return project.pads
+    .slice(bankIndex * 8, bankIndex * 8 + 8)
+    .map((pad) => (pad.sourceId === null ? null : [pad.startSample, pad.endSample]));
 }
