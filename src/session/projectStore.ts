@@ -13,6 +13,11 @@ export type ProjectStore = StoreApi<ProjectState> & {
   getProject(): Project;
   /** Replaces the open project and its history, which is empty by default. */
   openProject(project: Project, history?: EditHistory): void;
+  /**
+   * Calls `listener` after each `openProject`, and not for SAVE AS, which only changes the ID.
+   * Returns the function that removes the listener.
+   */
+  addOpenListener(listener: () => void): () => void;
   /** One undo step, which ends all gestures. An edit that returns its argument is no step. */
   applyEdit(edit: ProjectEdit): void;
   /** All edits with one `gestureId` form one undo step, until `endGesture`. */
@@ -43,6 +48,7 @@ function retainUntrackedFields(restored: Project, current: Project): Project {
 export function createProjectStore(initialProject: Project): ProjectStore {
   const store = createStore<ProjectState>(() => ({ project: initialProject, ...EMPTY_HISTORY }));
   const openGestureIds = new Set<string>();
+  const openListeners = new Set<() => void>();
   const getProject = (): Project => store.getState().project;
 
   function addUndoStep(nextProject: Project): void {
@@ -88,6 +94,11 @@ export function createProjectStore(initialProject: Project): ProjectStore {
     openProject(project, history = EMPTY_HISTORY) {
       openGestureIds.clear();
       store.setState({ ...history, project });
+      openListeners.forEach((listener) => listener());
+    },
+    addOpenListener(listener) {
+      openListeners.add(listener);
+      return () => openListeners.delete(listener);
     },
     applyGestureEdit(gestureId, edit) {
       if (openGestureIds.has(gestureId)) return applyUntrackedEdit(edit);

@@ -209,6 +209,16 @@ describe('STRETCH LOOPS', () => {
     expect(harness.getPrompt()).toBeUndefined();
   });
 
+  test('continues when SAVE AS gives the project another ID', async () => {
+    const harness = await startWithLoop();
+    await beginStretch(harness, 100);
+
+    harness.session.projectStore.applyUntrackedEdit((project) => ({ ...project, id: 'copy' }));
+    await harness.waitUntilIdle();
+
+    expect(harness.getLoop(0).bpm).toBe(100);
+  });
+
   test('keeps an undo that was pressed during its progress', async () => {
     const harness = await startWithLoop();
     await harness.recordLoop(1, 1);

@@ -66,8 +66,7 @@ export function createTempo(core: SessionCore, takes: Takes): Tempo {
     }
   }
 
-  projectStore.subscribe(({ project }, previous) => {
-    if (project.id === previous.project.id) return;
+  projectStore.addOpenListener(() => {
     resetTaps();
     store.setState({ pendingBpm: null });
   });

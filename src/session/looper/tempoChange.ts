@@ -49,9 +49,7 @@ async function stretchWithProgress(core: SessionCore, bpm: number): Promise<void
   }
 
   const controller = new AbortController();
-  const unsubscribe = projectStore.subscribe(({ project }) => {
-    if (project.id !== original.id) controller.abort();
-  });
+  const removeListener = projectStore.addOpenListener(() => controller.abort());
   try {
     await prompts.runWithProgress(
       prompt,
@@ -61,7 +59,7 @@ async function stretchWithProgress(core: SessionCore, bpm: number): Promise<void
   } catch (error) {
     if (!isCancellation(error)) throw error;
   } finally {
-    unsubscribe();
+    removeListener();
   }
 }
 

@@ -1,5 +1,6 @@
 import { createDrumBreak } from '../../../dev/stand-ins/drumBreak';
 import { getBankRegions } from '../../../test/support/projectFixtures';
+import { answerOperation } from '../../../test/support/projects';
 import { startSamplerHarness } from '../../../test/support/samplerHarness';
 import { getPeak } from '../../../test/support/signals';
 import { LIMITER_DELAY_FRAMES } from '../../../modules/audio-engine/src';
@@ -113,6 +114,15 @@ test('CHOP commits a previewed marker where it was dragged', async () => {
   chopper.commitChop();
 
   expect(getSliceStarts(harness)).toEqual([0, 30_000]);
+});
+
+test('SAVE AS retains the markers of a preview', async () => {
+  const { harness, chopper } = await startWithBreak(4, 'grid');
+  chopper.moveDraftMarker(1, 5000);
+
+  await answerOperation(harness, harness.session.library.saveProjectAs(), 'SAVE COPY', 'Copy');
+
+  expect(chopper.getPreview().markers[1]).toBe(5000);
 });
 
 test('a second chop works inside the brackets of its preview', async () => {

@@ -127,11 +127,12 @@ export function createChopper(
   }
 
   selection.subscribe(closeStaleDraft);
-  projectStore.subscribe(({ project, redoStack }, previous) => {
+  projectStore.subscribe(({ redoStack }, previous) => {
     const isUndo = redoStack.length > previous.redoStack.length;
-    if (isUndo || project.id !== previous.project.id) closeDraft();
+    if (isUndo) closeDraft();
     else closeStaleDraft();
   });
+  projectStore.addOpenListener(closeDraft);
   engine.addListener('auditionEnded', () => store.setState({ isListening: false }));
 
   return {

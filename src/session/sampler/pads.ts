@@ -24,9 +24,7 @@ export function createPads(
   const markerPadIndexes = new Set<number>();
   let sampling: AbortController | null = null;
 
-  projectStore.subscribe(({ project }, previous) => {
-    if (project.id !== previous.project.id) sampling?.abort();
-  });
+  projectStore.addOpenListener(() => sampling?.abort());
 
   return {
     pressPad(padIndex) {

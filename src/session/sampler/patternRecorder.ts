@@ -73,9 +73,7 @@ export function createPatternRecorder({ engine, projectStore }: SessionCore): Pa
   });
   engine.addListener('padReleased', ({ padIndex, tick }) => recordRelease(padIndex, tick));
   engine.addListener('transportStopped', cancelRecording);
-  projectStore.subscribe(({ project }, previous) => {
-    if (project.id !== previous.project.id) cancelRecording();
-  });
+  projectStore.addOpenListener(cancelRecording);
 
   return {
     ...store,

@@ -13,20 +13,15 @@ export type Selection = StoreApi<SelectionState> & {
 };
 
 /**
- * The first loaded pad of a project that opens, the pad of a new source, or another slice of the
- * source that the selected pad has lost. Null leaves the selection alone.
+ * The pad of a new source, or another slice of the source that the selected pad has lost. Null
+ * leaves the selection alone.
  */
 function findPadToSelect(
   project: Project,
   previous: Project,
   selectedIndex: number,
 ): number | null {
-  const { id, pads, sources } = project;
-  if (id !== previous.id)
-    return Math.max(
-      0,
-      pads.findIndex((pad) => pad.sourceId !== null),
-    );
+  const { pads, sources } = project;
   if (pads === previous.pads) return null;
 
   const newSource = sources.find((source) => !previous.sources.some((old) => old.id === source.id));
@@ -47,6 +42,10 @@ export function createSelection({ projectStore }: SessionCore): Selection {
   projectStore.subscribe(({ project }, previous) => {
     const padIndex = findPadToSelect(project, previous.project, store.getState().padIndex);
     if (padIndex !== null) selectPad(padIndex);
+  });
+  projectStore.addOpenListener(() => {
+    const padIndex = projectStore.getProject().pads.findIndex((pad) => pad.sourceId !== null);
+    selectPad(Math.max(0, padIndex));
   });
 
   return { ...store, selectPad, selectBank: (bankIndex) => store.setState({ bankIndex }) };
