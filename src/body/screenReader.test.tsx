@@ -18,7 +18,7 @@ async function renderWithScreenReader() {
     const element = screen.getByRole(role, { name });
     expect(element.props.accessibilityActions.map((action) => action.name)).toContain(actionName);
     fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
-    await app.settle();
+    await app.waitUntilIdle();
   }
 
   const activate = (name) => performAction('button', name, 'activate');
@@ -76,7 +76,7 @@ describe('by screen reader actions alone', () => {
 
     await app.activate('Pad A1, empty');
     await app.activate('IMPORT FILE');
-    await app.settleUntil(() => app.getProject().sources.length > 0);
+    await app.waitUntil(() => app.getProject().sources.length > 0);
     await app.activate('CHOP');
 
     expect(screen.getAllByRole('button', { name: /^Pad A\d, tone\.wav$/ })).toHaveLength(8);
@@ -99,7 +99,7 @@ describe('by screen reader actions alone', () => {
     await app.activate('SAVE');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Kitchen funk');
     await app.activate('SAVE NAME');
-    await app.settleUntil(() => app.session.library.getState().projects.length > 0);
+    await app.waitUntil(() => app.session.library.getState().projects.length > 0);
 
     expect(screen.getByRole('button', { name: /^Kitchen funk, 120 BPM/ })).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('by screen reader actions alone', () => {
 
     await app.activate('EXPORT STEMS');
     await app.activate('Export');
-    await app.settleUntil(() => app.sharedFiles.length > 0);
+    await app.waitUntil(() => app.sharedFiles.length > 0);
 
     expect(Object.keys(decodeStems(readZip(app.sharedFiles[0].bytes)))).toContain('loop-1.wav');
   });
