@@ -3,10 +3,11 @@ import os from 'node:os';
 import path from 'node:path';
 
 import {
-  createAudioEngine,
-  EngineError,
   type AudioEngine,
   type AudioEngineBinding,
+  createAudioEngine,
+  EngineError,
+  hasErrorCode,
 } from '../../modules/audio-engine/src';
 import type { AudioFormat } from '../../src/domain/audioFile';
 import { createNodeAudioDecoder } from '../stand-ins/nodeAudioDecoder';
@@ -58,7 +59,7 @@ function createFileEngine(temporaryDirectory: string): FileEngine {
       await finishJob(engine.inspectAudio({ path: appPath, maxSeconds: 0, peakCount: 0 }));
       return appPath;
     } catch (error) {
-      if (!(error instanceof EngineError) || error.code !== 'unsupportedFormat') throw error;
+      if (!hasErrorCode(error, 'unsupportedFormat')) throw error;
     }
     const decodedPath = createAppPath();
     await createNodeAudioDecoder(directories).decodeToWav(appPath, decodedPath, MAX_SECONDS);

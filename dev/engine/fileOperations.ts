@@ -1,5 +1,5 @@
-import { DEFAULT_ONSET_SENSITIVITY } from '../../modules/audio-engine/src';
 import { getDurationSeconds } from '../../src/domain/audioFile';
+import { DEFAULT_ONSET_SENSITIVITY } from '../../src/domain/pad';
 import { DEFAULT_PAD_SETTINGS } from '../../src/domain/project';
 import type { FileEngine } from './fileEngine';
 

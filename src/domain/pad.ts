@@ -22,6 +22,7 @@ import {
 export const BANK_NAMES = ['A', 'B'] as const;
 
 export const DEFAULT_GRID_DIVISIONS = 8;
+export const DEFAULT_ONSET_SENSITIVITY = 0.5;
 
 export const PAD_SETTING_RANGES = {
   eqLowDb: EQ_RANGE_DB,
@@ -71,7 +72,7 @@ export function createSampleSource(
     chopMode: 'grid',
     markers: [],
     gridDivisions: DEFAULT_GRID_DIVISIONS,
-    sensitivity: 0.5,
+    sensitivity: DEFAULT_ONSET_SENSITIVITY,
   };
 }
 

@@ -185,3 +185,8 @@ export function getAudioFiles(project: Project): AudioFile[] {
 export function findPadSource(project: Project, padIndex: number): SampleSource | undefined {
   return project.sources.find((source) => source.id === project.pads[padIndex].sourceId);
 }
+
+/** Each audio file of `projects` once. */
+export function getUniqueAudioFiles(projects: readonly Project[]): AudioFile[] {
+  return [...new Map(projects.flatMap(getAudioFiles).map((file) => [file.id, file])).values()];
+}

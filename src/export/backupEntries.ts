@@ -1,5 +1,5 @@
 import { getLoadedByteCount, type AudioFile } from '../domain/audioFile';
-import { getUniqueAudioFiles } from '../storage/encodeProject';
+import { getUniqueAudioFiles } from '../domain/project';
 import { BackupError } from './backupError';
 import { getAudioEntryName, MANIFEST_NAME, type BackupManifest } from './backupManifest';
 import type { ZipEntry } from './zip/readZipDirectory';

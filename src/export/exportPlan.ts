@@ -2,7 +2,7 @@ import type { RenderBus } from '../../modules/audio-engine/src';
 import type { Range } from '../domain/limits';
 import { convertTicksToSeconds, getMeter } from '../domain/musicalTime';
 import type { Project } from '../domain/project';
-import type { ExportSize } from './task';
+import type { ExportSize } from './writeExport';
 
 export type ExportKind = 'stems' | 'mix';
 

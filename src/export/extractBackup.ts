@@ -1,6 +1,6 @@
 import type { AudioEngine } from '../../modules/audio-engine/src';
 import { getDurationSeconds, type AudioFormat } from '../domain/audioFile';
-import { formatByteCount } from '../domain/byteCount';
+import { formatByteCount } from '../domain/formatting';
 import { MAX_LOADED_AUDIO_BYTES } from '../domain/limits';
 import { getLoadedProjectByteCount } from '../domain/memory';
 import { assertFreeStorage } from '../storage/files';

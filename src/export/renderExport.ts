@@ -1,9 +1,11 @@
 import type { AudioEngine, Command } from '../../modules/audio-engine/src';
 import { createFileName } from '../domain/projectName';
+import { throwIfCancelled } from '../services/cancellation';
 import { EXPORTS_DIRECTORY } from '../storage/paths';
 import type { ExportPlan } from './exportPlan';
-import { createSubtask, throwIfCancelled, writeExport, type ExportedFile, type Task } from './task';
+import { createSubtask, type Task } from './task';
 import { encodeTempoMapMidi, formatTempoMapText } from './tempoMap';
+import { type ExportedFile, writeExport } from './writeExport';
 import { writeZip, ZIP_MIME_TYPE } from './zip/writeZip';
 
 /** `commands` give a second engine `plan.project`, whose audio must stay loaded. */

@@ -1,5 +1,6 @@
 import { writeMidi, type MidiEvent } from 'midi-file';
 
+import { formatBpm } from '../domain/formatting';
 import { convertSecondsToTicks, getMeter, TICKS_PER_QUARTER } from '../domain/musicalTime';
 import type { ExportPlan } from './exportPlan';
 
@@ -24,7 +25,7 @@ export function formatTempoMapText(plan: ExportPlan, gainDb: number): string {
   );
   const lines = [
     `Project: ${name}`,
-    `BPM: ${bpm.toFixed(1)} (quarter notes)`,
+    `BPM: ${formatBpm(bpm)} (quarter notes)`,
     `Time signature: ${timeSignature}`,
     'Start: bar 1, beat 1, at the first sample of every stem',
     `Length: ${formatDecimal(barCount, 3)} bars, ${plan.seconds.toFixed(3)} s, ${plan.frameCount} samples`,

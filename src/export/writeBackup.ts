@@ -1,11 +1,11 @@
-import type { Project } from '../domain/project';
+import { getUniqueAudioFiles, type Project } from '../domain/project';
 import { createFileName } from '../domain/projectName';
 import type { Thumbnail } from '../domain/thumbnail';
-import { getUniqueAudioFiles } from '../storage/encodeProject';
 import { EXPORTS_DIRECTORY } from '../storage/paths';
 import { findAudioFiles, sumByteCounts } from '../storage/projectFiles';
 import { formatManifest, getAudioEntryName, MANIFEST_NAME } from './backupManifest';
-import { writeExport, type ExportedFile, type Task } from './task';
+import type { Task } from './task';
+import { type ExportedFile, writeExport } from './writeExport';
 import { writeZip, ZIP_MIME_TYPE } from './zip/writeZip';
 
 export async function writeBackup(

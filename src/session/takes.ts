@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { TakeDestination } from '../../modules/audio-engine/src';
 import { addTake, relocateTake } from '../domain/addTake';
-import { formatByteCount } from '../domain/byteCount';
+import { formatByteCount } from '../domain/formatting';
 import { MAX_LOADED_AUDIO_BYTES } from '../domain/limits';
 import { getLoopAudioId } from '../domain/loop';
 import type { Project } from '../domain/project';

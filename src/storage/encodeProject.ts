@@ -1,9 +1,9 @@
 import type { DirtyRaw } from '@nozbe/watermelondb/RawRecord';
 
-import { getDurationSeconds, type AudioFile } from '../domain/audioFile';
+import { getDurationSeconds } from '../domain/audioFile';
 import { PADS_PER_BANK } from '../domain/limits';
 import { getMeter } from '../domain/musicalTime';
-import { getAudioFiles, type Loop, type Project } from '../domain/project';
+import { getUniqueAudioFiles, type Loop, type Project } from '../domain/project';
 import type { Thumbnail } from '../domain/thumbnail';
 import { getAudioFilePath } from './paths';
 import {
@@ -65,11 +65,6 @@ function getPadFields({ pads }: Project) {
     bank: padIndex < PADS_PER_BANK ? ('A' as const) : ('B' as const),
     slot: padIndex % PADS_PER_BANK,
   }));
-}
-
-/** Each audio file of `projects` once. */
-export function getUniqueAudioFiles(projects: readonly Project[]): AudioFile[] {
-  return [...new Map(projects.flatMap(getAudioFiles).map((file) => [file.id, file])).values()];
 }
 
 function getAudioFileFields(project: Project) {

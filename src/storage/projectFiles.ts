@@ -1,7 +1,6 @@
 import type { AudioFile } from '../domain/audioFile';
-import type { Project } from '../domain/project';
+import { getUniqueAudioFiles, type Project } from '../domain/project';
 import type { FileSystem } from '../services';
-import { getUniqueAudioFiles } from './encodeProject';
 import { createEmptyFile } from './files';
 import {
   AUDIO_FILE_SUFFIX,

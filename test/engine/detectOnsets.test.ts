@@ -1,4 +1,4 @@
-import { DEFAULT_ONSET_SENSITIVITY } from '../../modules/audio-engine/src';
+import { DEFAULT_ONSET_SENSITIVITY } from '../../src/domain/pad';
 import { createEngineHarness } from '../support/engineHarness';
 import { createNoise, createNoiseSource, createSignal, createSine } from '../support/signals';
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { colors, Display, Text, useAnimatedState, useFaceLayout } from '../../controls';
+import { formatBpm } from '../../domain/formatting';
 import { getMeter } from '../../domain/musicalTime';
 import { usePlayPosition } from '../../faces/usePlayPosition';
 import { useDisplayedBpm } from '../../session/looper/hooks';
@@ -33,14 +34,14 @@ export function TransportDisplay(): ReactElement {
     <Display
       accessible
       role="img"
-      aria-label={`${bpm.toFixed(1)} BPM, ${spokenPosition}`}
+      aria-label={`${formatBpm(bpm)} BPM, ${spokenPosition}`}
       style={styles.display}
     >
       <View style={styles.row}>
         <View>
           <Text variant="displayLabel">BPM</Text>
           <Text variant="displayValue" style={valueStyle}>
-            {bpm.toFixed(1)}
+            {formatBpm(bpm)}
           </Text>
         </View>
         <View style={styles.position}>

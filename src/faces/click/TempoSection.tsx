@@ -11,6 +11,7 @@ import {
   useFaceLayout,
   type Parameter,
 } from '../../controls';
+import { formatBpm } from '../../domain/formatting';
 import { BPM_RANGE } from '../../domain/limits';
 import { DEFAULT_BPM, type Project } from '../../domain/project';
 import { useDisplayedBpm } from '../../session/looper/hooks';
@@ -26,7 +27,7 @@ const BPM_PARAMETER: Parameter = {
   defaultValue: DEFAULT_BPM,
   unit: 'BPM',
   accessibilityStep: 1,
-  formatValue: (bpm) => bpm.toFixed(1),
+  formatValue: formatBpm,
 };
 
 /** What a single row needs beside the dial: its readout, TAP, LEVEL and TO MASTER. */

@@ -15,8 +15,8 @@ import {
   useFaceLayout,
   type IconName,
 } from '../../controls';
+import { formatSampleRate } from '../../domain/formatting';
 import type { DeviceState } from '../../session/device/deviceStore';
-import { formatSampleRate } from '../../session/device/routeRules';
 import { useSession } from '../../session/react/hooks';
 import { useVisibleLiveState } from '../usePlayPosition';
 import { useDeviceState } from './useDeviceState';

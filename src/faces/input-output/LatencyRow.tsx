@@ -5,8 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { Button, colors, Display, MIN_TOUCH_SIZE, Text, Touchable } from '../../controls';
+import { formatLatency } from '../../domain/formatting';
 import type { DeviceState } from '../../session/device/deviceStore';
-import { formatLatency } from '../../session/device/latency';
 import { getStoredRoundTripSeconds } from '../../session/device/routeRules';
 import { useSession } from '../../session/react/hooks';
 import { useVisibleLiveState } from '../usePlayPosition';

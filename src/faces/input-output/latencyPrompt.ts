@@ -1,6 +1,7 @@
 import { parseDecimal } from '../../controls';
+import { formatLatency } from '../../domain/formatting';
 import type { Session } from '../../session/createSession';
-import { formatLatency, ROUND_TRIP_RANGE_SECONDS } from '../../session/device/latency';
+import { ROUND_TRIP_RANGE_SECONDS } from '../../session/device/latency';
 import type { PromptAction } from '../../session/prompts';
 
 export type LatencyValues = { reportedSeconds: number; storedSeconds: number | null };

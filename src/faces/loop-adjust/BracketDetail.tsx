@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { colors, Display, Text, useStableCallback } from '../../controls';
-import { formatSample } from '../../domain/loopText';
+import { formatSample } from '../../domain/formatting';
 import type { Loop } from '../../domain/project';
 import type { BracketName } from '../../domain/trim';
 import { useSession } from '../../session/react/hooks';
-import { getDisplayGain } from '../waveform/displayGain';
+import { getLoopDisplayGain } from '../waveform/displayGain';
 import { useBracketSample } from './useBracketSample';
 import { useNearbySamples } from './useNearbySamples';
 
@@ -53,7 +53,7 @@ export function BracketDetail({ loop, bracket, color, ...size }: BracketDetailPr
   const sample = useBracketSample(loop, bracket);
   const radius = Math.ceil(width / 2 / POINTS_PER_SAMPLE);
   const values = useNearbySamples(loop, sample, radius);
-  const amplitude = (height / 2 - 2) * getDisplayGain(values);
+  const amplitude = (height / 2 - 2) * getLoopDisplayGain(values);
   const points = values.map((value, index) => ({
     x: width / 2 + (index - radius) * POINTS_PER_SAMPLE,
     y: height / 2 - value * amplitude,

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Display, Text, useStableCallback } from '../../controls';
+import { formatDuration, formatMusicalLength } from '../../domain/formatting';
 import { getLoopChannelCount } from '../../domain/loop';
-import { formatDuration, formatMusicalLength } from '../../domain/loopText';
 import { getMeter } from '../../domain/musicalTime';
 import type { Loop } from '../../domain/project';
 import { getSampleGrid, getTrimTicks, type Timeline, type Trim } from '../../domain/trim';

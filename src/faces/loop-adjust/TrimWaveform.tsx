@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors, createWaveformPath } from '../../controls';
+import { formatSample } from '../../domain/formatting';
 import { clampToRange } from '../../domain/limits';
-import { formatSample } from '../../domain/loopText';
 import type { Loop } from '../../domain/project';
 import { getLoopRegion, type SampleGrid, type Trim } from '../../domain/trim';
 import { useSession } from '../../session/react/hooks';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { getLoopAudioId } from '../../domain/loop';
 import type { Loop } from '../../domain/project';
 import { getLoopRegion } from '../../domain/trim';
-import { getDisplayGain } from '../waveform/displayGain';
+import { getLoopDisplayGain } from '../waveform/displayGain';
 import { usePeaks, type RegionPeaks } from '../waveform/usePeaks';
 import type { Viewport } from '../waveform/viewport';
 
@@ -29,7 +29,7 @@ export function useVisiblePeaks(loop: Loop, viewport: Viewport, barCount: number
   const { startSeconds, endSeconds } = region;
   const detail = sampleCount < frameCount && zoomed?.audioId === audioId ? zoomed : null;
   return useMemo(() => {
-    const gain = getDisplayGain(overview?.peaks ?? []);
+    const gain = getLoopDisplayGain(overview?.peaks ?? []);
     return Array.from({ length: barCount }, (_, index) => {
       const seconds = startSeconds + ((index + 0.5) / barCount) * (endSeconds - startSeconds);
       return gain * (findPeak(detail, seconds) ?? findPeak(overview, seconds) ?? 0);

@@ -2,8 +2,8 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, shadows, Touchable, type AccessibleAction } from '../../controls';
+import { formatDuration, formatMusicalLength } from '../../domain/formatting';
 import { getLoopAudioId } from '../../domain/loop';
-import { formatDuration, formatMusicalLength } from '../../domain/loopText';
 import { getMeter } from '../../domain/musicalTime';
 import { useIsRecordingLocked, useLoop, useTrackState } from '../../session/looper/hooks';
 import { useAudioStatus, useProject, useSession } from '../../session/react/hooks';

@@ -14,7 +14,7 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { colors, mixColors } from '../../controls';
-import { getDisplayGain } from '../waveform/displayGain';
+import { getLoopDisplayGain } from '../waveform/displayGain';
 import { RING_BAR_COUNT, type RingContent } from './useRingContent';
 
 type LoopRingProps = RingContent & {
@@ -45,7 +45,7 @@ const RING_STROKES = [
 /** Two points per radial bar. */
 function getBarPoints(peaks: readonly number[]): SkPoint[] {
   'worklet';
-  const gain = getDisplayGain(peaks);
+  const gain = getLoopDisplayGain(peaks);
   const points: SkPoint[] = [];
   peaks.forEach((peak, index) => {
     const angle = (2 * Math.PI * index) / RING_BAR_COUNT;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, colors, Icon, Selector } from '../../controls';
+import { formatCount } from '../../domain/formatting';
 import { QUANTIZE_MODES } from '../../domain/musicalTime';
 import { RECORD_LENGTHS_BARS, type RecordLengthBars } from '../../domain/project';
 import { RECORD_SOURCES } from '../../domain/take';
@@ -41,8 +42,7 @@ export function RecordSourceSelector(): ReactElement {
 }
 
 function formatRecordLength(barCount: RecordLengthBars): string {
-  if (barCount === null) return 'Open';
-  return barCount === 1 ? '1 bar' : `${barCount} bars`;
+  return barCount === null ? 'Open' : formatCount(barCount, 'bar');
 }
 
 export function LengthButton(): ReactElement {

@@ -1,4 +1,4 @@
-import { formatCount } from '../../domain/loopText';
+import { formatCount } from '../../domain/formatting';
 import type { Meter } from '../../domain/musicalTime';
 
 /** `endTick` is NaN until the take's end is decided. */
@@ -22,7 +22,7 @@ export function getTakeCaption(timing: TakeTiming, meter: Meter): string {
   if (audibleTick < startTick) {
     // A count-in is first heard one output latency after it is rendered.
     const beatCount = Math.ceil((startTick - audibleTick) / meter.ticksPerBeat);
-    return `IN ${formatCount(Math.min(beatCount, meter.beatsPerBar), 'BEAT')}`;
+    return `IN ${formatCount(Math.min(beatCount, meter.beatsPerBar), 'beat').toUpperCase()}`;
   }
   if (endTick - audibleTick <= meter.ticksPerBar) {
     return `ENDS IN ${Math.max(1, Math.ceil((endTick - audibleTick) / meter.ticksPerBeat))}`;

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 
 import { Button, colors, Display, Icon, Text } from '../../controls';
-import { formatByteCount } from '../../domain/byteCount';
+import { formatByteCount, formatClock } from '../../domain/formatting';
 import { clampToRange } from '../../domain/limits';
 import { REPEAT_COUNT_RANGE, type ExportKind } from '../../export/exportPlan';
 import { planProjectExport } from '../../session/library/shareProject';
 import { useProject, useSession } from '../../session/react/hooks';
-import { formatClock } from '../sampler/formatting';
 import { getExportNotes } from './exportNotes';
 
 type ExportOptionsProps = { kind: ExportKind; repeatCountStore: StoreApi<number> };

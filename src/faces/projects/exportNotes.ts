@@ -1,8 +1,8 @@
-import { formatByteCount } from '../../domain/byteCount';
 import { getClickHits } from '../../domain/clickPattern';
+import { formatByteCount } from '../../domain/formatting';
 import type { Project } from '../../domain/project';
 import type { ExportKind, ExportPlan } from '../../export/exportPlan';
-import { MAX_FILE_BYTE_COUNT } from '../../export/task';
+import { MAX_FILE_BYTE_COUNT } from '../../export/writeExport';
 
 function isMixSilent(project: Project): boolean {
   const { tracks, pattern, isPatternEnabled, isClickEnabled, clickToMaster } = project;

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { DEFAULT_ONSET_SENSITIVITY } from '../../../modules/audio-engine/src';
 import { Button, colors, Knob, Selector, useFaceLayout, type Parameter } from '../../controls';
 import { GRID_DIVISIONS } from '../../domain/chopMarkers';
-import { DEFAULT_GRID_DIVISIONS } from '../../domain/pad';
+import { formatCount } from '../../domain/formatting';
+import { DEFAULT_GRID_DIVISIONS, DEFAULT_ONSET_SENSITIVITY } from '../../domain/pad';
 import { CHOP_MODES } from '../../domain/project';
 import { useSession } from '../../session/react/hooks';
-import { formatCount } from './formatting';
 import { useChopPreview, usePadDisabledReason, useSelectedSource } from './useSampler';
 
 const MODE_OPTIONS = CHOP_MODES.map((mode) => ({ value: mode, label: mode.toUpperCase() }));

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { applyOpacity, colors, Waveform } from '../../controls';
 import { findPadSource } from '../../domain/project';
 import { useProject, useSession } from '../../session/react/hooks';
-import { getDisplayGain } from './display/waveformBars';
+import { getSampleDisplayGain } from '../waveform/displayGain';
 
 type PadThumbnailProps = { padIndex: number; width: number; height: number };
 
@@ -25,7 +25,7 @@ export function PadThumbnail({ padIndex, width, height }: PadThumbnailProps): Re
     const startIndex = Math.floor(startFraction * sourcePeaks.length);
     const endIndex = Math.floor(endFraction * sourcePeaks.length);
     const regionPeaks = sourcePeaks.slice(startIndex, Math.max(startIndex + 1, endIndex));
-    const gain = getDisplayGain(regionPeaks);
+    const gain = getSampleDisplayGain(regionPeaks);
     return regionPeaks.map((peak) => peak * gain);
   }, [sourcePeaks, startFraction, endFraction]);
 

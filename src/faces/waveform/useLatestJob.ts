@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { EngineError } from '../../../modules/audio-engine/src';
+import { hasErrorCode } from '../../../modules/audio-engine/src';
 import { useSession } from '../../session/react/hooks';
 
 export type JobOutcome<Request, Result> = { request: Request; result: Result };
@@ -25,8 +25,7 @@ export function useLatestJob<Request, Result>(
         if (!isSuperseded) setOutcome({ request, result: await runJob(request) });
       } catch (error) {
         // An edit may unload the audio before the job starts; a new request then follows.
-        const isUnloaded = error instanceof EngineError && error.code === 'audioNotLoaded';
-        if (!isUnloaded) services.logError(error);
+        if (!hasErrorCode(error, 'audioNotLoaded')) services.logError(error);
       }
     });
     return () => {

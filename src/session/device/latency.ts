@@ -1,4 +1,5 @@
 import type { AudioRoute } from '../../../modules/audio-engine/src';
+import { formatLatency } from '../../domain/formatting';
 import { clampToRange } from '../../domain/limits';
 import type { SessionCore } from '../sessionCore';
 import type { DeviceStore } from './deviceStore';
@@ -13,11 +14,6 @@ export type Latency = {
   /** Stores the round trip of the current route. Null returns to the reported latency. */
   setRoundTripSeconds(seconds: number | null): void;
 };
-
-/** "11.4 ms". */
-export function formatLatency(seconds: number): string {
-  return `${(seconds * 1000).toFixed(1)} ms`;
-}
 
 function getMeasurementAdvice({ inputKind, outputKind }: AudioRoute): string {
   if (inputKind === 'usb') return 'Connect an output of the interface to its input with a cable.';

@@ -1,7 +1,7 @@
 import type { AudioRoute } from '../../../modules/audio-engine/src';
+import { formatSampleRate } from '../../domain/formatting';
 import type { Services } from '../../services';
 import type { DeviceStore } from './deviceStore';
-import { formatSampleRate } from './routeRules';
 
 const PREFERRED_SAMPLE_RATE = 48_000;
 

@@ -19,8 +19,3 @@ export function getStoredRoundTripSeconds(
 ): number | null {
   return (route && settings.roundTripSecondsByRoute[getRouteKey(route)]) ?? null;
 }
-
-/** "48 kHz" or "44.1 kHz". */
-export function formatSampleRate(sampleRate: number): string {
-  return `${sampleRate / 1000} kHz`;
-}

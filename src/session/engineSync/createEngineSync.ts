@@ -1,7 +1,8 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { EngineError, type AudioEngine, type Command } from '../../../modules/audio-engine/src';
+import type { AudioEngine, Command } from '../../../modules/audio-engine/src';
 import type { Project } from '../../domain/project';
+import { rejectOnAbort } from '../../services/cancellation';
 import type { ProjectStore } from '../projectStore';
 import type { ProgressContext } from '../prompts';
 import type { AudioCache } from './audioCache';
@@ -27,15 +28,6 @@ export type EngineSync = {
   /** Sends `command` at the start of the batch that the project edit in `action` causes. */
   runWithLeadingCommand(command: Command, action: () => void): void;
 };
-
-export function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  return new Promise((_, reject) => {
-    const rejectAsCancelled = (): void =>
-      reject(new EngineError('cancelled', 'Loading the project audio was cancelled'));
-    if (signal.aborted) rejectAsCancelled();
-    else signal.addEventListener('abort', rejectAsCancelled);
-  });
-}
 
 /** Keeps the engine equal to the open project by sending what differs after each change. */
 export function createEngineSync(

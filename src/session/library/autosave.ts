@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { createProject } from '../../domain/project';
 import type { DeviceSettings } from '../../domain/settings';
 import type { Thumbnail } from '../../domain/thumbnail';
-import { throwIfCancelled } from '../../export/task';
+import { throwIfCancelled } from '../../services/cancellation';
 import type { StoredProject } from '../../storage/encodeProject';
 import { getProjectDirectory, getTakeManifestPath } from '../../storage/paths';
 import type { Repository } from '../../storage/repository';

@@ -1,7 +1,8 @@
 import type { Project } from '../../domain/project';
 import { createCopyName } from '../../domain/projectName';
 import type { DeviceSettings } from '../../domain/settings';
-import { throwIfCancelled, type Task } from '../../export/task';
+import type { Task } from '../../export/task';
+import { throwIfCancelled } from '../../services/cancellation';
 import type { StoredProject } from '../../storage/encodeProject';
 import { assertFreeStorage, writeDirectory } from '../../storage/files';
 import { getAudioFilePath, getProjectDirectory } from '../../storage/paths';

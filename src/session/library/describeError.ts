@@ -1,10 +1,10 @@
 import { ValidationError } from 'yup';
 
 import { EngineError } from '../../../modules/audio-engine/src';
-import { formatByteCount } from '../../domain/byteCount';
+import { formatByteCount } from '../../domain/formatting';
 import { MAX_LOADED_AUDIO_BYTES } from '../../domain/limits';
 import { BackupError, type BackupErrorCode } from '../../export/backupError';
-import { FileTooLargeError, MAX_FILE_BYTE_COUNT } from '../../export/task';
+import { FileTooLargeError, MAX_FILE_BYTE_COUNT } from '../../export/writeExport';
 import { InsufficientStorageError } from '../../storage/files';
 
 /** The wordings of POSIX, SQLite and Foundation. */
@@ -27,10 +27,6 @@ const BACKUP_MESSAGES: Record<BackupErrorCode, (detail: string) => string> = {
   projectTooLarge: (detail) =>
     `It has ${detail} of audio, and the limit is ${formatByteCount(MAX_LOADED_AUDIO_BYTES)}.`,
 };
-
-export function isCancellation(error: unknown): boolean {
-  return error instanceof EngineError && error.code === 'cancelled';
-}
 
 function getMessage(error: unknown): string {
   return (error as Partial<Error> | null)?.message ?? String(error);

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { Task } from '../../export/task';
+import { isCancellation } from '../../services/cancellation';
 import type { StoredProject } from '../../storage/encodeProject';
 import type { Repository } from '../../storage/repository';
 import type { Device } from '../device/createDevice';
@@ -8,7 +9,7 @@ import type { PromptText } from '../prompts';
 import type { SessionCore } from '../sessionCore';
 import type { Takes } from '../takes';
 import type { Autosave } from './autosave';
-import { describeError, isCancellation } from './describeError';
+import { describeError } from './describeError';
 import type { LibraryStore } from './libraryStore';
 
 export type LibraryParts = {

@@ -1,4 +1,4 @@
-import { formatByteCount } from '../../domain/byteCount';
+import { formatByteCount } from '../../domain/formatting';
 import { LOW_STORAGE_BYTES } from '../../domain/limits';
 import type { SessionCore } from '../sessionCore';
 

@@ -1,4 +1,4 @@
-import { EngineError } from '../../../modules/audio-engine/src';
+import { hasErrorCode } from '../../../modules/audio-engine/src';
 import { getLoadedByteCount } from '../../domain/audioFile';
 import { MAX_SAMPLE_SECONDS } from '../../domain/limits';
 import { convertTakeSampleToSeconds, getLoopAudioId } from '../../domain/loop';
@@ -51,7 +51,7 @@ export async function copyLoopToPad(context: LooperContext, trackIndex: number):
     services.showToast(`Copied to pad ${getPadName(padIndex)}`, 'done');
   } catch (error) {
     services.logError(error);
-    const isDiskFull = error instanceof EngineError && error.code === 'diskFull';
+    const isDiskFull = hasErrorCode(error, 'diskFull');
     services.showToast(isDiskFull ? 'Storage is full' : 'The loop could not be copied', 'error');
   }
 }

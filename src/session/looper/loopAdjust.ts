@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { findTempoFit, fitTempo, isFreeLoop } from '../../domain/fitTempo';
+import { formatBpm } from '../../domain/formatting';
 import { convertSecondsToTakeSample } from '../../domain/loop';
 import type { Loop } from '../../domain/project';
 import {
@@ -71,7 +72,7 @@ function fitTempoToLoop(context: LooperContext, trackIndex: number): void {
   engineSync.runWithLeadingCommand({ type: 'alignTransportToLoop', trackIndex }, () =>
     projectStore.applyEdit((project) => fitTempo(project, loop, fit)),
   );
-  services.showToast(`Tempo set to ${fit.bpm.toFixed(1)} BPM`, 'done');
+  services.showToast(`Tempo set to ${formatBpm(fit.bpm)} BPM`, 'done');
 }
 
 export function createLoopAdjust(context: LooperContext): LoopAdjust {

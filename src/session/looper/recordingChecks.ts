@@ -1,10 +1,12 @@
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { getLoadedByteCount } from '../../domain/audioFile';
+import { formatByteCount } from '../../domain/formatting';
+import { MAX_LOADED_AUDIO_BYTES } from '../../domain/limits';
 import { getAvailableByteCount } from '../../domain/memory';
 import type { LooperContext } from './looperContext';
 import { TEMPO_CHANGING_MESSAGE } from './tempo';
 
-export const MEMORY_FULL_MESSAGE = 'This project is full (768 MB). Clear a loop or erase a pad.';
+export const MEMORY_FULL_MESSAGE = `This project is full (${formatByteCount(MAX_LOADED_AUDIO_BYTES)}). Clear a loop or erase a pad.`;
 
 export function needsInput({ projectStore }: LooperContext): boolean {
   return projectStore.getProject().recordSource !== 'pads';

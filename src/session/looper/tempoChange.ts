@@ -1,9 +1,10 @@
+import { formatBpm, formatByteCount } from '../../domain/formatting';
 import { MAX_LOADED_AUDIO_BYTES } from '../../domain/limits';
 import { getLoopAudioId } from '../../domain/loop';
 import { getLoadedProjectByteCount } from '../../domain/memory';
 import type { Project } from '../../domain/project';
 import { setBpm, stretchLoops } from '../../domain/tempo';
-import { isCancellation } from '../library/describeError';
+import { isCancellation } from '../../services/cancellation';
 import type { SessionCore } from '../sessionCore';
 
 /** A loop whose audio is already missing does not prevent the stretch of the others. */
@@ -29,7 +30,7 @@ async function stretchWithProgress(core: SessionCore, bpm: number): Promise<void
   if (getLoadedProjectByteCount(stretched) > MAX_LOADED_AUDIO_BYTES) {
     return prompts.showMessage({
       title: 'The loops would be too long',
-      message: `At ${bpm.toFixed(1)} BPM this project would hold more than 768 MB of audio. Clear a loop or choose a faster tempo.`,
+      message: `At ${formatBpm(bpm)} BPM this project would hold more than ${formatByteCount(MAX_LOADED_AUDIO_BYTES)} of audio. Clear a loop or choose a faster tempo.`,
     });
   }
 
@@ -37,7 +38,7 @@ async function stretchWithProgress(core: SessionCore, bpm: number): Promise<void
     // The box may turn away from it, so that loops can be muted and pads played meanwhile.
     faceId: navigation.getState().faceId,
     caption: 'TEMPO',
-    title: `Stretching to ${bpm.toFixed(1)} BPM`,
+    title: `Stretching to ${formatBpm(bpm)} BPM`,
     message: 'The loops keep playing, and change together when they are ready.',
   };
   function applyStretch(): void {
@@ -69,7 +70,7 @@ export async function changeTempoWithLoops(core: SessionCore, bpm: number): Prom
   const { id: projectId, bpm: currentBpm } = projectStore.getProject();
   const choice = await prompts.requestChoice<'stretch' | 'keep'>({
     caption: 'TEMPO',
-    title: `${currentBpm.toFixed(1)} to ${bpm.toFixed(1)} BPM`,
+    title: `${formatBpm(currentBpm)} to ${formatBpm(bpm)} BPM`,
     message:
       'Stretch the loops to the new tempo at the same pitch, or keep their audio and change only the click.',
     choices: [

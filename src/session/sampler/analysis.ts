@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Onset } from '../../../modules/audio-engine/src';
+import { hasErrorCode, type Onset } from '../../../modules/audio-engine/src';
 import { getDurationSeconds } from '../../domain/audioFile';
 import type { SampleSource } from '../../domain/project';
 import type { SessionCore } from '../sessionCore';
-import { hasErrorCode } from './importErrors';
 
 /** Enough for the unzoomed display, and for the thumbnail of a short slice of a long source. */
 export const OVERVIEW_PEAK_COUNT = 2048;

@@ -42,7 +42,3 @@ export function getImportFailureText(error: unknown, fileName: string): PromptTe
     }
   );
 }
-
-export function hasErrorCode(error: unknown, code: EngineErrorCode): boolean {
-  return error instanceof EngineError && error.code === code;
-}

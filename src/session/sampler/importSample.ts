@@ -3,11 +3,12 @@ import type { AudioFile, AudioFormat } from '../../domain/audioFile';
 import { MAX_SAMPLE_SECONDS } from '../../domain/limits';
 import { assignSource, createSampleSource } from '../../domain/pad';
 import type { PickedFile } from '../../services';
-import { getAudioFilePath, getProjectDirectory } from '../../storage/paths';
+import { isCancellation } from '../../services/cancellation';
+import { CACHE_DIRECTORY, getAudioFilePath, getProjectDirectory } from '../../storage/paths';
 import type { ProgressContext } from '../prompts';
 import type { SessionCore } from '../sessionCore';
 import { promptForExcerpt, type InspectedFile } from './excerptPicker';
-import { getImportFailureText, hasErrorCode } from './importErrors';
+import { getImportFailureText } from './importErrors';
 import { inspectFile } from './inspectFile';
 import { getAvailableSeconds, PROJECT_FULL_TEXT, type SamplingRequest } from './samplingRequest';
 
@@ -24,7 +25,7 @@ async function runImportJob(
   try {
     return await engine.importAudio(parameters, context);
   } catch (error) {
-    if (!hasErrorCode(error, 'cancelled') || context.signal.aborted) throw error;
+    if (!isCancellation(error) || context.signal.aborted) throw error;
     return runImportJob(engine, parameters, context);
   }
 }
@@ -87,13 +88,13 @@ async function importPickedFile(
 /** Picks a file and puts it on the pad, which changes only when every step has succeeded. */
 export async function importSample(core: SessionCore, request: SamplingRequest): Promise<void> {
   const { services, prompts } = core;
-  const decodedPath = `cache/${services.createUuid()}.wav`;
+  const decodedPath = `${CACHE_DIRECTORY}/${services.createUuid()}.wav`;
   let pickedFile: PickedFile | null = null;
   try {
     pickedFile = await services.pickFile('audio');
     if (pickedFile) await importPickedFile(core, request, pickedFile, decodedPath);
   } catch (error) {
-    if (hasErrorCode(error, 'cancelled')) return;
+    if (isCancellation(error)) return;
     services.logError(error);
     const text = getImportFailureText(error, pickedFile?.name ?? 'the file');
     void prompts.showMessage({ ...request.heading, ...text });

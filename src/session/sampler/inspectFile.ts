@@ -1,10 +1,9 @@
-import { EngineError } from '../../../modules/audio-engine/src';
+import { EngineError, hasErrorCode } from '../../../modules/audio-engine/src';
 import { getDurationSeconds } from '../../domain/audioFile';
-import { rejectOnAbort } from '../engineSync/createEngineSync';
+import { rejectOnAbort } from '../../services/cancellation';
 import type { ProgressContext } from '../prompts';
 import type { SessionCore } from '../sessionCore';
 import type { InspectedFile } from './excerptPicker';
-import { hasErrorCode } from './importErrors';
 
 /** How much of a long file the player can choose from. */
 const MAX_SHOWN_SECONDS = 15 * 60;

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { getLoadedByteCount } from '../../domain/audioFile';
+import { formatByteCount } from '../../domain/formatting';
+import { MAX_LOADED_AUDIO_BYTES } from '../../domain/limits';
 import { getAvailableByteCount } from '../../domain/memory';
 import type { SessionCore } from '../sessionCore';
 import type { ExcerptPicker } from './excerptPicker';
@@ -25,7 +27,7 @@ export type SamplingRequest = {
 
 export const PROJECT_FULL_TEXT = {
   title: 'This project is full',
-  message: 'A project holds up to 768 MB of audio. Clear a loop or erase a pad to make room.',
+  message: `A project holds up to ${formatByteCount(MAX_LOADED_AUDIO_BYTES)} of audio. Clear a loop or erase a pad to make room.`,
 };
 
 /** How much audio of `channelCount` channels still fits in the project at the session's rate. */

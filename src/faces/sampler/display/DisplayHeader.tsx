@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors, palette, Text, Touchable, usePressAmount } from '../../../controls';
+import { formatCount } from '../../../domain/formatting';
 import { getPadName, getSourceName } from '../../../domain/pad';
 import { findPadSource, type Project } from '../../../domain/project';
 import { useSession } from '../../../session/react/hooks';
 import type { Chopper } from '../../../session/sampler/chopper';
 import { getEraseChoices } from '../../../session/sampler/padEditor';
-import { formatCount } from '../formatting';
 import { useSamplerValue, useStructuralSamplerValue } from '../useSampler';
 import { WAVEFORM_INSET } from './WaveformLayers';
 

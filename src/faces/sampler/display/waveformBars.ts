@@ -1,15 +1,8 @@
+import { getSampleDisplayGain } from '../../waveform/displayGain';
 import { convertXToSample, type Viewport } from '../../waveform/viewport';
 
 /** The absolute peaks of equal parts of the samples from `startSample` to `endSample`. */
 export type PeakSpan = { startSample: number; endSample: number; peaks: readonly number[] };
-
-/** Keeps the noise of a nearly silent recording from filling the display. */
-const MAX_DISPLAY_GAIN = 20;
-
-/** The factor that makes the largest peak fill the display. */
-export function getDisplayGain(peaks: readonly number[]): number {
-  return 1 / peaks.reduce((maximum, peak) => Math.max(maximum, peak), 1 / MAX_DISPLAY_GAIN);
-}
 
 function getPeakBetween(span: PeakSpan, startSample: number, endSample: number): number {
   const peaksPerSample = span.peaks.length / (span.endSample - span.startSample);
@@ -36,7 +29,7 @@ export function getBarLevels(
   overview: PeakSpan,
   detail: PeakSpan | null,
 ): number[] {
-  const gain = getDisplayGain(overview.peaks);
+  const gain = getSampleDisplayGain(overview.peaks);
   return Array.from({ length: barCount }, (_, barIndex) => {
     const startSample = convertXToSample(viewport, barIndex, barCount);
     const endSample = convertXToSample(viewport, barIndex + 1, barCount);

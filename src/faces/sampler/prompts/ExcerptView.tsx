@@ -4,12 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { Button, colors, Display, getDragGain, Text, Waveform } from '../../../controls';
+import { formatClock } from '../../../domain/formatting';
 import { MAX_SAMPLE_SECONDS } from '../../../domain/limits';
 import type { ExcerptPicker } from '../../../session/sampler/excerptPicker';
+import { getSampleDisplayGain } from '../../waveform/displayGain';
 import { PositionSlider } from '../../waveform/PositionSlider';
 import { AuditionPlayhead } from '../display/Playheads';
-import { getDisplayGain } from '../display/waveformBars';
-import { formatClock } from '../formatting';
 import { useContentWidth } from './useContentWidth';
 
 type ExcerptViewProps = { picker: ExcerptPicker; color: string };
@@ -79,7 +79,7 @@ function ExcerptWaveform(props: ExcerptViewProps & { width: number }): ReactElem
   const left = useStore(picker, (state) => state.startSeconds * pointsPerSecond);
   const windowWidth = MAX_SAMPLE_SECONDS * pointsPerSecond;
   const peaks = useMemo(() => {
-    const gain = getDisplayGain(picker.file.peaks);
+    const gain = getSampleDisplayGain(picker.file.peaks);
     return picker.file.peaks.map((peak) => 0.9 * peak * gain);
   }, [picker]);
 

@@ -14,9 +14,9 @@ import {
   Text,
   useAnimatedState,
 } from '../../../controls';
+import { formatClock } from '../../../domain/formatting';
 import { useLiveState } from '../../../session/react/LiveStateProvider';
 import { BAR_PITCH } from '../display/drawWaveform';
-import { formatClock } from '../formatting';
 import { useContentWidth } from './useContentWidth';
 
 const WAVEFORM_HEIGHT = 76;

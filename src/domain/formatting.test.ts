@@ -1,4 +1,4 @@
-import { formatMusicalLength, formatSample } from './loopText';
+import { formatMusicalLength, formatSample } from './formatting';
 import { getMeter } from './musicalTime';
 
 test.each([
