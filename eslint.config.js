@@ -57,6 +57,14 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      // Callbacks and object methods take their types from where they are passed or returned.
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
     files: ['index.ts', 'src/**', 'modules/**'],
     ignores: TEST_FILES,
     rules: {

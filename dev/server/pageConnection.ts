@@ -14,7 +14,12 @@ const PUSH_INTERVAL_MS = 12;
 const BLOCK_HEADER_BYTES = 4;
 const BLOCK_BYTES = BLOCK_HEADER_BYTES + 2 * BLOCK_FRAMES * Float32Array.BYTES_PER_ELEMENT;
 
-function createFileMethods(directories: DataDirectories) {
+type FileMethods = Omit<
+  RemoteMethods,
+  'sendCommand' | 'startStream' | 'stopStream' | 'setInputSignal'
+>;
+
+function createFileMethods(directories: DataDirectories): FileMethods {
   const { openReader, openWriter, ...pathMethods } = createNodeFileSystem(directories);
   return {
     ...pathMethods,

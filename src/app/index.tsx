@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Body } from '../body/Body';
 import { TutorialOverlay } from '../tutorial/TutorialOverlay';
-import { useWelcomeModal } from '../tutorial/WelcomeScreen';
+import { useWelcomeModal } from '../tutorial/useWelcomeModal';
 
 export default function InstrumentScreen(): ReactElement {
   useWelcomeModal();

@@ -30,6 +30,6 @@ export function createControlHost({ prompts, services, playHaptic }: Session): C
   return {
     requestValue: (request) => void promptForValue(prompts, request).catch(services.logError),
     showDisabledReason: (reason) => services.showToast(reason, 'notice'),
-    playHapticTick: () => playHaptic('tick'),
+    playHapticTick: playHaptic,
   };
 }

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { encodeWav } from '../../dev/engine/wavFiles';
 import { renderApp } from '../../test/support/appHarness';
+import { decodeStems, readZip } from '../../test/support/archives';
 import { createPlayerInput } from '../../test/support/looperSession';
-import { BAR_FRAMES, BEAT_FRAMES } from '../../test/support/loopProjects';
-import { decodeStems, readZip } from '../../test/support/projects';
 import { createSine } from '../../test/support/signals';
-import { encodeWav } from '../../test/support/wav';
+import { BAR_FRAMES, BEAT_FRAMES } from '../../test/support/timing';
 
 const TURN_MS = 1500;
 

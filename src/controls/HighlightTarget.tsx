@@ -10,7 +10,7 @@ export type HighlightRegistry = {
   measureTarget: (name: string) => Promise<LayoutRectangle | null>;
 };
 
-export function createHighlightRegistry(): HighlightRegistry {
+function createHighlightRegistry(): HighlightRegistry {
   const viewsByName = new Map<string, View>();
   return {
     registerTarget(name, view) {

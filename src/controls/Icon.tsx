@@ -13,13 +13,10 @@ type IconPaths = { fill?: string; stroke?: string };
 const ICONS = {
   play: { fill: 'M4.5 2.5L15.5 9L4.5 15.5Z', stroke: 'M4.5 2.5L15.5 9L4.5 15.5Z' },
   stop: { fill: 'M3 3H15V15H3Z', stroke: 'M3 3H15V15H3Z' },
-  record: { fill: 'M9 2.5a6.5 6.5 0 1 0 0 13a6.5 6.5 0 1 0 0-13Z' },
   undo: { stroke: 'M6 2L2 6l4 4M2 6h9a5 5 0 0 1 0 10H6' },
   redo: { stroke: 'M12 2l4 4l-4 4M16 6H7a5 5 0 0 0 0 10h5' },
   plus: { stroke: 'M3.5 9h11M9 3.5v11' },
   minus: { stroke: 'M3.5 9h11' },
-  close: { stroke: 'M4 4l10 10M14 4L4 14' },
-  check: { stroke: 'M3 9.5l4 4L15 5' },
   triangleUp: { fill: 'M9 2.5L16 15H2Z' },
   triangleDown: { fill: 'M9 15.5L16 3H2Z' },
   lock: { fill: 'M3 8H15V17H3Z', stroke: 'M5.5 8V5.5a3.5 3.5 0 0 1 7 0V8' },

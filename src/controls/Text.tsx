@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, View, type TextProps } from 'react-nati
 
 import { colors, fonts } from './theme';
 
-export const textStyles = StyleSheet.create({
+const textStyles = StyleSheet.create({
   title: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 16, letterSpacing: 3 },
   label: {
     fontFamily: fonts.semiBold,

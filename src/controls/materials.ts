@@ -52,7 +52,7 @@ export function drawSpunMetal(canvas: SkCanvas, radius: number): void {
   canvas.restore();
 }
 
-export function drawMetalKnobCap(canvas: SkCanvas): void {
+function drawMetalKnobCap(canvas: SkCanvas): void {
   const faceRadius = 0.9;
   const grooveCount = 26;
   drawKnurl(canvas, 90, '#dedad2', '#77726a');

@@ -76,7 +76,7 @@ export function createSampleSource(
   };
 }
 
-export function removeUnusedSources(project: Project): Project {
+function removeUnusedSources(project: Project): Project {
   const sources = project.sources.filter((source) =>
     project.pads.some((pad) => pad.sourceId === source.id),
   );

@@ -55,7 +55,7 @@ export function getSampleGrid(project: Timeline, loop: Loop, unit: 'beat' | 'bar
 }
 
 /** The positions that keep 0 <= start, end <= frames and the minimum region. */
-export function getBracketRange(loop: Loop, trim: Trim, bracket: BracketName): Range {
+function getBracketRange(loop: Loop, trim: Trim, bracket: BracketName): Range {
   return bracket === 'start'
     ? { min: 0, max: trim.end - MIN_REGION_SAMPLES }
     : { min: trim.start + MIN_REGION_SAMPLES, max: loop.layers[0].audioFile.frameCount };

@@ -31,7 +31,7 @@ export type ExportPlan = ExportSize & {
 export type ExportOptions = { kind: ExportKind; repeatCount: number; sampleRate: number };
 
 /** The longest of the loops, the pattern and one bar. A loop plays at its own tempo. */
-export function getLongestCycleSeconds({ tracks, pattern, bpm, timeSignature }: Project): number {
+function getLongestCycleSeconds({ tracks, pattern, bpm, timeSignature }: Project): number {
   return Math.max(
     convertTicksToSeconds(getMeter(timeSignature).ticksPerBar, bpm),
     pattern ? convertTicksToSeconds(pattern.lengthTicks, bpm) : 0,

@@ -1,7 +1,7 @@
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { requireNativeModule } from 'expo';
 import { randomUUID } from 'expo-crypto';
-import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import { selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Linking, Platform } from 'react-native';
 
@@ -25,8 +25,8 @@ function logError(error: unknown): void {
   console.error(error);
 }
 
-function triggerHaptic(kind: 'tick' | 'impact'): void {
-  (kind === 'tick' ? selectionAsync() : impactAsync(ImpactFeedbackStyle.Light)).catch(logError);
+function triggerHaptic(): void {
+  selectionAsync().catch(logError);
 }
 
 function setKeepAwake(isAwake: boolean): void {

@@ -48,10 +48,10 @@ export type Services = {
   lifecycle: Lifecycle;
   createDatabaseAdapter(options: DatabaseOptions): DatabaseAdapter;
   /** Returns null when the user cancels. */
-  pickFile(kind: 'audio' | 'backup'): Promise<PickedFile | null>;
+  pickFile(): Promise<PickedFile | null>;
   shareFile(path: string, mimeType: string): Promise<void>;
   showToast(message: string, kind: ToastKind): void;
-  triggerHaptic(kind: 'tick' | 'impact'): void;
+  triggerHaptic(): void;
   setKeepAwake(isAwake: boolean): void;
   createUuid(): string;
   /** Resolves after pending touches and frames have run. On Android a timer waits a whole frame. */

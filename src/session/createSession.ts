@@ -1,24 +1,39 @@
 import type { Services } from '../services';
 import { pollInBackground } from './device/backgroundPolling';
-import { createDevice } from './device/createDevice';
+import { createDevice, type Device } from './device/createDevice';
 import { createHapticPlayer, keepAwakeWhilePlaying } from './device/screenAndHaptics';
-import { createHistory } from './history';
-import { createLooper } from './looper/createLooper';
-import { createLoopAdjust } from './looper/loopAdjust';
+import { createHistory, type History } from './history';
+import { createLooper, type Looper } from './looper/createLooper';
+import { createLoopAdjust, type LoopAdjust } from './looper/loopAdjust';
 import { createAutosave } from './library/autosave';
-import { createLibrary } from './library/createLibrary';
+import { createLibrary, type Library } from './library/createLibrary';
 import { createLibraryStore } from './library/libraryStore';
-import { createTempo } from './looper/tempo';
-import { createTransport } from './looper/transport';
-import { createSampler } from './sampler/createSampler';
-import { createSessionCore } from './sessionCore';
-import { createTakes } from './takes';
-import { createTutorial } from './tutorial';
+import { createTempo, type Tempo } from './looper/tempo';
+import { createTransport, type Transport } from './looper/transport';
+import { createSampler, type Sampler } from './sampler/createSampler';
+import { createSessionCore, type SessionCore } from './sessionCore';
+import { createTakes, type Takes } from './takes';
+import { createTutorial, type Tutorial } from './tutorial';
 
-export type Session = ReturnType<typeof createSession>;
+export type Session = SessionCore & {
+  device: Device;
+  takes: Takes;
+  library: Library;
+  transport: Transport;
+  tempo: Tempo;
+  looper: Looper;
+  loopAdjust: LoopAdjust;
+  history: History;
+  tutorial: Tutorial;
+  sampler: Sampler;
+  playHaptic(): void;
+  /** Rejects when the app cannot run; it may then be called again. */
+  start(): Promise<void>;
+  close(): void;
+};
 
 /** Builds the app's state and behavior, without React. The caller polls `engine` for events. */
-export function createSession(services: Services) {
+export function createSession(services: Services): Session {
   const closeController = new AbortController();
   const core = createSessionCore(services, closeController.signal);
   const device = createDevice(core);
@@ -47,7 +62,6 @@ export function createSession(services: Services) {
     tutorial,
     playHaptic: createHapticPlayer(services, takes),
     sampler: createSampler(core, device, takes),
-    /** Rejects when the app cannot run; it may then be called again. */
     async start(): Promise<void> {
       await library.loadLibrary();
       await device.startDevice();

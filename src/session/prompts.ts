@@ -8,7 +8,7 @@ export type PromptAction = {
   /** Replaces `label` as the accessible name. */
   accessibleName?: string;
   isPrimary?: boolean;
-  icon?: 'lock' | 'microphone' | 'record';
+  icon?: 'lock' | 'microphone';
   /** `text` is the content of the prompt's field. The handler closes the prompt if it should. */
   onPress(text: string): void;
 };

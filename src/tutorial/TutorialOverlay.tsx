@@ -1,4 +1,3 @@
-import { useSelector } from '@xstate/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,7 +5,9 @@ import { useStore } from 'zustand';
 import { FACE_NAMES } from '../body/faceNames';
 import { useVisiblePrompt } from '../body/prompt/useVisiblePrompt';
 import { Button, colors } from '../controls';
-import { useIsTakeActive, useProject, useSession } from '../session/react/hooks';
+import { hasLoops } from '../domain/loop';
+import { useDeviceState, useIsTakeActive, useProject, useSession } from '../session/react/hooks';
+import { useIsPlaying } from '../session/react/looperHooks';
 import { TUTORIAL_STEPS } from '../session/tutorial';
 import { Spotlight } from './Spotlight';
 import { getStepContent, type PlayerProgress } from './stepContent';
@@ -26,12 +27,11 @@ export function TutorialOverlay(): ReactElement | null {
 }
 
 function usePlayerProgress(): PlayerProgress {
-  const { transport, device } = useSession();
   return {
-    isPlaying: useSelector(transport.actor, (state) => state.matches('playing')),
-    isMicrophoneLocked: useStore(device, (state) => state.permission === 'denied'),
+    isPlaying: useIsPlaying(),
+    isMicrophoneLocked: useDeviceState((state) => state.permission === 'denied'),
     isTakeActive: useIsTakeActive(),
-    hasLoop: useProject((project) => project.tracks.some((track) => track.loop !== null)),
+    hasLoop: useProject(hasLoops),
   };
 }
 

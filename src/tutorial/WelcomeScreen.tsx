@@ -1,21 +1,10 @@
 import { Redirect, router, useNavigation } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Button } from '../controls';
 import { useSession } from '../session/react/hooks';
 import { TutorialCard } from './TutorialCard';
-
-/** Presents the welcome modal while the tutorial is at that stage. */
-export function useWelcomeModal(): void {
-  const isWelcomeShown = useStore(useSession().tutorial, ({ stage }) => stage === 'welcome');
-  useEffect(() => {
-    if (!isWelcomeShown) return;
-    router.push('/tutorial');
-    return () => router.dismissTo('/');
-  }, [isWelcomeShown]);
-}
 
 export function WelcomeScreen(): ReactElement {
   const { tutorial } = useSession();

@@ -31,7 +31,7 @@ function createTestServices(hardware, system, log) {
       log.sharedFiles.push({ name: path.basename(appPath), mimeType, bytes });
     },
     showToast: (message, kind) => log.toasts.push({ message, kind }),
-    triggerHaptic: (kind) => log.haptics.push(kind),
+    triggerHaptic: log.triggerHaptic,
     setKeepAwake: (isAwake) => log.keepAwakeValues.push(isAwake),
     createUuid: randomUUID,
     waitForIdle: () => waitForNextTask(),
@@ -53,7 +53,7 @@ export function createSessionHarness(options = {}) {
   );
   const log = {
     toasts: [],
-    haptics: [],
+    triggerHaptic: jest.fn(),
     keepAwakeValues: [],
     errors: [],
     sharedFiles: [],

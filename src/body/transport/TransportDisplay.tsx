@@ -6,8 +6,8 @@ import { colors, Display, Text, useAnimatedState, useFaceLayout } from '../../co
 import { formatBpm } from '../../domain/formatting';
 import { getMeter } from '../../domain/musicalTime';
 import { usePlayPosition } from '../../faces/usePlayPosition';
-import { useDisplayedBpm } from '../../session/looper/hooks';
 import { useProject } from '../../session/react/hooks';
+import { useDisplayedBpm } from '../../session/react/looperHooks';
 
 /** BPM, bar:beat and the beat lights. It renders once per beat, and never while hidden. */
 export function TransportDisplay(): ReactElement {

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, HighlightTarget } from '../../controls';
-import { useIsPlaying } from '../../session/looper/hooks';
-import { useIsTakeActive, useSession } from '../../session/react/hooks';
+import { useIsTakeActive, useSession, useTakeLockReason } from '../../session/react/hooks';
+import { useIsPlaying } from '../../session/react/looperHooks';
 import type { BodyLayout } from '../bodyLayout';
 import { TransportDisplay } from './TransportDisplay';
 
@@ -16,19 +16,16 @@ export const TransportStrip = memo(function TransportStrip(props: {
   const { transportHeight, panelPadding, content } = props.layout;
   const keyHeight = Math.max(44, transportHeight - 4);
   return (
-    <HighlightTarget
-      name="transport"
-      style={[styles.strip, { height: transportHeight, marginHorizontal: panelPadding }]}
-    >
+    <View style={[styles.strip, { height: transportHeight, marginHorizontal: panelPadding }]}>
       <HighlightTarget name="transport.play">
         <PlayButton style={{ width: content.isShort ? 46 : 52, height: keyHeight }} />
       </HighlightTarget>
       <TransportDisplay />
-      <HighlightTarget name="transport.history" style={styles.history}>
+      <View style={styles.history}>
         <UndoButton style={{ height: keyHeight }} />
         <RedoButton style={{ height: keyHeight }} />
-      </HighlightTarget>
-    </HighlightTarget>
+      </View>
+    </View>
   );
 });
 
@@ -65,7 +62,7 @@ function UndoButton({ style }: KeyProps): ReactElement {
 function RedoButton({ style }: KeyProps): ReactElement {
   const { projectStore, history } = useSession();
   const hasSteps = useStore(projectStore, (state) => state.redoStack.length > 0);
-  const takeReason = useIsTakeActive() ? 'Finish the recording first' : null;
+  const takeReason = useTakeLockReason();
   return (
     <Button
       label="Redo"

@@ -25,14 +25,25 @@ export type ZipContents = {
 
 type Listener = (chunk?: Uint8Array) => void;
 
-/** The part of a Node stream that jszip uses. `started` resolves when it is the entry's turn. */
-function createEntryStream() {
+/** The part of a Node stream that jszip uses. */
+type EntryStream = {
+  /** Resolves when jszip begins to write this entry. */
+  started: Promise<void>;
+  emit(event: 'data' | 'end', chunk?: Uint8Array): void;
+  on(event: string, listener: Listener): EntryStream;
+  pause(): void;
+  resume(): void;
+};
+
+type Archive = { streams: EntryStream[]; output: Uint8Array[]; finished: Promise<void> };
+
+function createEntryStream(): EntryStream {
   const listeners: Record<string, Listener> = {};
   let markStarted = (): void => {};
-  const stream = {
+  const stream: EntryStream = {
     started: new Promise<void>((resolve) => (markStarted = resolve)),
-    emit: (event: 'data' | 'end', chunk?: Uint8Array): void => listeners[event](chunk),
-    on(event: string, listener: Listener) {
+    emit: (event, chunk) => listeners[event](chunk),
+    on(event, listener) {
       listeners[event] = listener;
       return stream;
     },
@@ -50,7 +61,7 @@ function getLocalDate(): Date {
 }
 
 /** Starts an archive whose file entries are fed by the caller. Its bytes collect in `output`. */
-function startArchive({ documents, files }: ZipContents) {
+function startArchive({ documents, files }: ZipContents): Archive {
   const zip = new JSZip();
   const options = { date: getLocalDate(), createFolders: false };
   for (const [name, content] of Object.entries(documents)) zip.file(name, content, options);

@@ -5,10 +5,11 @@ import { Selector, useFaceLayout } from '../../controls';
 import { changeClickGrid, type ClickGrid } from '../../domain/clickPattern';
 import { SUBDIVISIONS, TIME_SIGNATURES, type Subdivision } from '../../domain/musicalTime';
 import { useProject, useSession } from '../../session/react/hooks';
+import { useTempoLockReason } from '../../session/react/looperHooks';
 import { getClickLayout } from './clickLayout';
 import { StepGrid } from './StepGrid';
 import { getStepLines } from './stepLines';
-import { TempoSection, useTempoLockReason } from './TempoSection';
+import { TempoSection } from './TempoSection';
 
 const SUBDIVISION_LABELS: Record<Subdivision, string> = {
   quarter: '1/4',

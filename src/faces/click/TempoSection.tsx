@@ -1,22 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useStore } from 'zustand';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import {
-  Button,
-  HighlightTarget,
-  Knob,
-  Text,
-  Toggle,
-  useFaceLayout,
-  type Parameter,
-} from '../../controls';
+import { Button, Knob, type Parameter, Text, Toggle, useFaceLayout } from '../../controls';
 import { formatBpm } from '../../domain/formatting';
 import { BPM_RANGE } from '../../domain/limits';
 import { DEFAULT_BPM, type Project } from '../../domain/project';
-import { useDisplayedBpm } from '../../session/looper/hooks';
-import { TEMPO_LOCKED_MESSAGE } from '../../session/looper/tempo';
-import { useIsTakeActive, useProject, useSession } from '../../session/react/hooks';
+import { useDeviceState, useProject, useSession } from '../../session/react/hooks';
+import { useDisplayedBpm, useTempoLockReason } from '../../session/react/looperHooks';
 import { useGainControl } from '../useGainControl';
 import { STACKED_HEIGHT_RANGE } from './clickLayout';
 
@@ -35,24 +25,20 @@ const ROW_CONTROLS_WIDTH = 226;
 const READOUT_HEIGHT = 27;
 const SIDE_COLUMN_WIDTH = 148;
 
-export function useTempoLockReason(): string | null {
-  return useIsTakeActive() ? TEMPO_LOCKED_MESSAGE : null;
-}
-
 export function TempoSection({ height }: { height: number }): ReactElement {
   const { width } = useFaceLayout();
   const dialSize = Math.min(height - 16, width - SIDE_COLUMN_WIDTH - 12);
   return (
     <View style={styles.section}>
       {height < STACKED_HEIGHT_RANGE.min ? (
-        <HighlightTarget name="click.tempo" style={[styles.row, { height }]}>
+        <View style={[styles.row, { height }]}>
           <TempoDial size={Math.min(height, width - ROW_CONTROLS_WIDTH)} readout="right" />
           <TapTempoButton text="TAP" style={styles.compactTap} />
           <ClickLevelKnob size={44} />
           <ClickToMasterToggle />
-        </HighlightTarget>
+        </View>
       ) : (
-        <HighlightTarget name="click.tempo" style={[styles.row, { height }]}>
+        <View style={[styles.row, { height }]}>
           <View style={styles.dial}>
             <TempoDial size={dialSize} readout="below" />
           </View>
@@ -63,7 +49,7 @@ export function TempoSection({ height }: { height: number }): ReactElement {
               <ClickToMasterToggle />
             </View>
           </View>
-        </HighlightTarget>
+        </View>
       )}
       <ClickHint />
     </View>
@@ -137,8 +123,7 @@ function getClickHint(project: Project, isOutputComputer: boolean): string {
 }
 
 function ClickHint(): ReactElement {
-  const { device } = useSession();
-  const isOutputComputer = useStore(device, (state) => state.route?.outputKind === 'computer');
+  const isOutputComputer = useDeviceState((state) => state.route?.outputKind === 'computer');
   return (
     <Text variant="hint" numberOfLines={1} style={styles.hint}>
       {useProject((project) => getClickHint(project, isOutputComputer))}

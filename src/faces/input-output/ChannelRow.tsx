@@ -3,9 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { InputChannels } from '../../../modules/audio-engine/src';
 import { Selector, type SelectorOption } from '../../controls';
-import { useSession } from '../../session/react/hooks';
+import {
+  useDeviceState,
+  useSession,
+  useSetting,
+  useTakeLockReason,
+} from '../../session/react/hooks';
 import { Jack } from './PanelHardware';
-import { useDeviceState, useSetting, useTakeLockReason } from './useDeviceState';
 
 const OPTIONS: SelectorOption<InputChannels>[] = [
   { value: 'stereo', label: 'STEREO' },

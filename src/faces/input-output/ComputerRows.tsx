@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { HostStatus } from '../../../modules/audio-engine/src';
 import { colors, Led, Text, ToggleRow } from '../../controls';
 import type { DeviceState } from '../../session/device/deviceStore';
-import { useProject, useSession } from '../../session/react/hooks';
+import { useDeviceState, useProject, useSession, useSetting } from '../../session/react/hooks';
 import { UsbPort } from './PanelHardware';
-import { useDeviceState, useSetting } from './useDeviceState';
 
 const CONNECT_HINT = 'Connect to a computer';
 

@@ -17,9 +17,8 @@ import {
 } from '../../controls';
 import { formatSampleRate } from '../../domain/formatting';
 import type { DeviceState } from '../../session/device/deviceStore';
-import { useSession } from '../../session/react/hooks';
+import { useDeviceState, useSession } from '../../session/react/hooks';
 import { useVisibleLiveState } from '../usePlayPosition';
-import { useDeviceState } from './useDeviceState';
 
 const KIND_CAPTIONS: Record<InputKind, string> = {
   builtIn: 'THIS PHONE',

@@ -8,10 +8,14 @@ import { Button, colors, Display, MIN_TOUCH_SIZE, Text, Touchable } from '../../
 import { formatLatency } from '../../domain/formatting';
 import type { DeviceState } from '../../session/device/deviceStore';
 import { getStoredRoundTripSeconds } from '../../session/device/routeRules';
-import { useSession } from '../../session/react/hooks';
+import {
+  useDeviceState,
+  useSession,
+  useSetting,
+  useTakeLockReason,
+} from '../../session/react/hooks';
 import { useVisibleLiveState } from '../usePlayPosition';
 import { showLatencyPrompt } from './latencyPrompt';
-import { useDeviceState, useSetting, useTakeLockReason } from './useDeviceState';
 
 function getHint({ isMeasuring, route }: DeviceState, isStored: boolean): string {
   if (isMeasuring) return 'Keep quiet, listening…';

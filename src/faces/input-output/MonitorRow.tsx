@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { ToggleRow } from '../../controls';
 import type { DeviceState } from '../../session/device/deviceStore';
 import { canFeedBack } from '../../session/device/routeRules';
-import { useSession } from '../../session/react/hooks';
-import { useDeviceState, useSetting } from './useDeviceState';
+import { useDeviceState, useSession, useSetting } from '../../session/react/hooks';
 
 function getHint({ permission, route }: DeviceState): string {
   if (permission === 'denied') return 'The microphone is locked';

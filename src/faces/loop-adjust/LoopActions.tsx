@@ -7,8 +7,8 @@ import { findTempoFit, isFreeLoop } from '../../domain/fitTempo';
 import type { Project } from '../../domain/project';
 import { isLoopTrimmed, SNAP_MODES, type BracketName } from '../../domain/trim';
 import { getPadCopyRefusal } from '../../session/looper/copyLoopToPad';
-import { TEMPO_LOCKED_MESSAGE } from '../../session/looper/tempo';
-import { useIsTakeActive, useProject, useSession } from '../../session/react/hooks';
+import { useProject, useSession } from '../../session/react/hooks';
+import { useTempoLockReason } from '../../session/react/looperHooks';
 
 /** Set when the track has no loop that can be adjusted. */
 type ActionProps = { disabledReason: string | null };
@@ -64,7 +64,7 @@ export function EditButtons(props: ActionProps & { trackIndex: number }): ReactE
     return loop && isLoopTrimmed(loop) ? null : 'This loop is not trimmed';
   });
   const fitRefusal = useProject((project) => getFitTempoRefusal(project, trackIndex));
-  const lockRefusal = useIsTakeActive() ? TEMPO_LOCKED_MESSAGE : null;
+  const lockRefusal = useTempoLockReason();
   const copyRefusal = useProject((project) => {
     const { loop } = project.tracks[trackIndex];
     return loop && getPadCopyRefusal(project, loop);

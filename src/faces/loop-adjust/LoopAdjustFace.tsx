@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { Display, MIN_TOUCH_SIZE, Text, useFaceLayout, useIsFaceVisible } from '../../controls';
 import { getLoopAudioId, getLoopId } from '../../domain/loop';
-import { useLoop } from '../../session/looper/hooks';
 import { useAudioStatus, useSession } from '../../session/react/hooks';
+import { useLoop } from '../../session/react/looperHooks';
 import { getLoopColor } from '../waveform/loopColor';
 import { BracketDetail } from './BracketDetail';
 import { EditButtons, NudgeButtons, PlayLoopButton, SnapSelector } from './LoopActions';

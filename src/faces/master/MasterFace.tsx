@@ -61,9 +61,7 @@ export function MasterFace(): ReactElement {
       </View>
       <View style={styles.row}>
         <LimiterLight />
-        <HighlightTarget name="master.volume">
-          <VolumeKnob size={knobSize} />
-        </HighlightTarget>
+        <VolumeKnob size={knobSize} />
         <Grille width={SIDE_WIDTH} height={knobSize * 0.7} />
       </View>
       <SectionRule title="LEVELS" />

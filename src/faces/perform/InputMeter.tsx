@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { Display, Meter, Text, Touchable } from '../../controls';
-import { useSession } from '../../session/react/hooks';
+import { useDeviceState, useSession } from '../../session/react/hooks';
 import { useVisibleLiveState } from '../usePlayPosition';
 
 export const INPUT_METER_HEIGHT = 14;
@@ -16,7 +15,7 @@ const HIT_SLOP = { top: 8, bottom: 22 };
 export function InputMeter(): ReactElement {
   const { device, services } = useSession();
   const snapshot = useVisibleLiveState()?.snapshot;
-  const permission = useStore(device, (state) => state.permission);
+  const permission = useDeviceState((state) => state.permission);
   const level = useDerivedValue(() => {
     if (!snapshot) return 0;
     const values = snapshot.value;

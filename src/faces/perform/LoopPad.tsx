@@ -5,8 +5,8 @@ import { colors, shadows, Touchable, type AccessibleAction } from '../../control
 import { formatDuration, formatMusicalLength } from '../../domain/formatting';
 import { getLoopAudioId } from '../../domain/loop';
 import { getMeter } from '../../domain/musicalTime';
-import { useIsRecordingLocked, useLoop, useTrackState } from '../../session/looper/hooks';
 import { useAudioStatus, useProject, useSession } from '../../session/react/hooks';
+import { useIsRecordingLocked, useLoop, useTrackState } from '../../session/react/looperHooks';
 import { getLoopColor } from '../waveform/loopColor';
 import { LoopCap } from './LoopCap';
 import { LoopRing } from './LoopRing';

@@ -6,8 +6,8 @@ import { formatCount } from '../../domain/formatting';
 import { QUANTIZE_MODES } from '../../domain/musicalTime';
 import { RECORD_LENGTHS_BARS, type RecordLengthBars } from '../../domain/project';
 import { RECORD_SOURCES } from '../../domain/take';
-import { useIsRecordingLocked } from '../../session/looper/hooks';
 import { useIsTakeActive, useProject, useSession } from '../../session/react/hooks';
+import { useIsRecordingLocked } from '../../session/react/looperHooks';
 
 const QUANTIZE_OPTIONS = QUANTIZE_MODES.map((value) => ({ value, label: value.toUpperCase() }));
 const SOURCE_OPTIONS = RECORD_SOURCES.map((value) => ({ value, label: value.toUpperCase() }));

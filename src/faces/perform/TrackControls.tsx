@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button, colors, Fader, GAIN_PARAMETER, Icon } from '../../controls';
 import { getLoopAudioId, updateTrack } from '../../domain/loop';
-import { useIsRecordingLocked, useLoop, useTrackState } from '../../session/looper/hooks';
 import { useAudioStatus, useProject, useSession } from '../../session/react/hooks';
+import { useIsRecordingLocked, useLoop, useTrackState } from '../../session/react/looperHooks';
 import { getLoopColor } from '../waveform/loopColor';
 
 export const DUB_BUTTON_WIDTH = 52;

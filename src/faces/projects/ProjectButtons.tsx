@@ -23,7 +23,9 @@ export const ProjectButtons = memo(function ProjectButtons({
   const { width, isShort } = useFaceLayout();
   const columnWidth = (width - 2 * COLUMN_GAP) / 3;
 
-  function getSelectionProps(action: (projectId: string) => void) {
+  function getSelectionProps(
+    action: (projectId: string) => void,
+  ): Pick<ButtonProps, 'disabledReason' | 'onPress'> {
     return {
       disabledReason: selectedProjectId ? null : 'Select a saved project first',
       onPress: () => selectedProjectId && action(selectedProjectId),

@@ -1,14 +1,7 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  colors,
-  HighlightTarget,
-  Icon,
-  Text,
-  useFaceLayout,
-  useIsFaceVisible,
-} from '../../controls';
+import { colors, Icon, Text, useFaceLayout, useIsFaceVisible } from '../../controls';
 import type { LibraryState } from '../../session/library/libraryStore';
 import { useSession } from '../../session/react/hooks';
 import { ProjectButtons } from './ProjectButtons';
@@ -21,7 +14,9 @@ const SAVE_FAILURE_TEXTS = {
   error: 'Not saved yet. Trying again…',
 };
 
-const createNoopSubscription = () => (): void => {};
+function createNoopSubscription(): () => void {
+  return () => {};
+}
 
 /** An autosave changes the list, and must not cause a render while another face is played. */
 function useVisibleLibraryState(): LibraryState {
@@ -37,7 +32,7 @@ export function ProjectsFace(): ReactElement {
 
   return (
     <View style={[styles.face, isShort && styles.shortFace]}>
-      <HighlightTarget name="projects.list" style={styles.well}>
+      <View style={styles.well}>
         <View style={styles.wellContent}>
           {saveFailure && (
             <View accessible role="alert" style={styles.failure}>
@@ -49,7 +44,7 @@ export function ProjectsFace(): ReactElement {
           )}
           <ProjectList projects={projects} selectedProjectId={listedSelectionId} />
         </View>
-      </HighlightTarget>
+      </View>
       <ProjectButtons selectedProjectId={listedSelectionId} />
     </View>
   );

@@ -8,8 +8,8 @@ function isTakeActive(takes: Takes): boolean {
 
 /** Returns a `triggerHaptic` that is silent during a take, which would record the vibration. */
 export function createHapticPlayer(services: Services, takes: Takes): Services['triggerHaptic'] {
-  return (kind) => {
-    if (!isTakeActive(takes)) services.triggerHaptic(kind);
+  return () => {
+    if (!isTakeActive(takes)) services.triggerHaptic();
   };
 }
 

@@ -1,6 +1,6 @@
 import { getLoopAudioId, getLoopId } from '../../domain/loop';
 import type { Loop, Project } from '../../domain/project';
-import type { AudioCacheState } from './audioCache';
+import type { AudioCacheState, AudioStatus } from './audioCache';
 
 /**
  * The part of `project` whose audio is loaded. While a new mix of a playing loop is computed, that
@@ -12,7 +12,7 @@ export function getPlayableProject(
   playing: Project | null,
   statuses: AudioCacheState,
 ): Project {
-  const getStatus = (loop: Loop) => statuses[getLoopAudioId(loop)];
+  const getStatus = (loop: Loop): AudioStatus | undefined => statuses[getLoopAudioId(loop)];
 
   function getPlayingVersion(loop: Loop, trackIndex: number): Loop | null {
     const playingLoop = playing?.tracks[trackIndex].loop;

@@ -108,7 +108,7 @@ function addBackup(context: LibraryContext, task: Task, path: string): Promise<P
 export async function restoreProject(context: LibraryContext): Promise<void> {
   const { services } = context;
   const file = await services
-    .pickFile('backup')
+    .pickFile()
     .catch((error: unknown) => context.reportFailure('Could not read this file', error));
   if (!file) return;
   await context.runOperation('Could not restore this file', async () => {

@@ -6,7 +6,7 @@ import type { SampleSource } from '../../domain/project';
 import type { SessionCore } from '../sessionCore';
 
 /** Enough for the unzoomed display, and for the thumbnail of a short slice of a long source. */
-export const OVERVIEW_PEAK_COUNT = 2048;
+const OVERVIEW_PEAK_COUNT = 2048;
 
 export type SourceAnalysis = { peaks?: readonly number[]; onsets?: readonly Onset[] };
 

@@ -91,7 +91,7 @@ export async function importSample(core: SessionCore, request: SamplingRequest):
   const decodedPath = `${CACHE_DIRECTORY}/${services.createUuid()}.wav`;
   let pickedFile: PickedFile | null = null;
   try {
-    pickedFile = await services.pickFile('audio');
+    pickedFile = await services.pickFile();
     if (pickedFile) await importPickedFile(core, request, pickedFile, decodedPath);
   } catch (error) {
     if (isCancellation(error)) return;

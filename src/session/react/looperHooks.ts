@@ -2,8 +2,9 @@ import { useSelector } from '@xstate/react';
 import { useStore } from 'zustand';
 
 import type { Loop } from '../../domain/project';
-import { useProject, useSession } from '../react/hooks';
-import { getTrackState, type TrackState } from './trackMachine';
+import { TEMPO_LOCKED_MESSAGE } from '../looper/tempo';
+import { useDeviceState, useIsTakeActive, useProject, useSession } from './hooks';
+import { getTrackState, type TrackState } from '../looper/trackMachine';
 
 export function useIsPlaying(): boolean {
   return useSelector(useSession().transport.actor, (snapshot) => snapshot.matches('playing'));
@@ -26,6 +27,10 @@ export function useLoop(trackIndex: number): Loop | null {
 
 /** Whether a take needs the microphone and the player has denied it. */
 export function useIsRecordingLocked(): boolean {
-  const isDenied = useStore(useSession().device, (state) => state.permission === 'denied');
+  const isDenied = useDeviceState((state) => state.permission === 'denied');
   return useProject((project) => project.recordSource !== 'pads') && isDenied;
+}
+
+export function useTempoLockReason(): string | null {
+  return useIsTakeActive() ? TEMPO_LOCKED_MESSAGE : null;
 }
