@@ -34,7 +34,7 @@ describe('rotation', () => {
     expect([isFaceInView('PERFORM'), isFaceInView('SAMPLER')]).toEqual([false, true]);
   });
 
-  test('a turn settles with one haptic tick', async () => {
+  test('a turn ends with one haptic tick', async () => {
     const app = await renderApp();
 
     await app.turnToFace('Sampler');
@@ -67,7 +67,7 @@ describe('rotation', () => {
 });
 
 describe('transport strip', () => {
-  test('shows the bar and beat that are heard', async () => {
+  test('shows the audible bar and beat', async () => {
     const app = await renderApp();
 
     await app.pressControl('Play');

@@ -11,7 +11,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
 
   useEffect(() => {
     services.logError(error);
-    // With the controls gone, nothing may keep playing, recording or waiting for an answer.
+    // The controls are unmounted, so playback, takes and prompts must end.
     takes.finishAllTakes().catch(services.logError);
     prompts.getState().prompts.forEach((prompt) => prompt.dismissAction?.onPress());
   }, [services, takes, prompts, error]);

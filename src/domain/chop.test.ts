@@ -86,7 +86,7 @@ describe('a second chop', () => {
     expect(chopByGrid(sequenced, 4).pattern).toBe(sequenced.pattern);
   });
 
-  test('leaves the slices in the other bank alone', () => {
+  test('does not change the slices in the other bank', () => {
     const rechopped = chopByGrid(chopped, 2, 0, 1);
 
     expect(getBankRegions(rechopped, 0)).toEqual(getBankRegions(chopped, 0));

@@ -66,7 +66,7 @@ test('inserts a tapped marker in order', () => {
 
 test.each([
   ['on the first attack', 1000],
-  ['before the audio is heard', -500],
+  ['before the audio is audible', -500],
   ['on an existing marker', 9000],
   ['past the end', 21_000],
 ])('ignores a tap %s', (_, sample) => {

@@ -18,7 +18,7 @@ test('makes the bar in which the first loop began 1:1', () => {
   expect(project.originTick).toBe(5 * BAR_TICKS);
 });
 
-test('leaves 1:1 and the base cycle alone when a second loop is added', () => {
+test('does not change 1:1 or the base cycle when a second loop is added', () => {
   const first = createLoopProject({ lengthTicks: BAR_TICKS });
 
   const project = addLoop(first, { trackIndex: 1, startTick: 3 * BAR_TICKS });
@@ -32,7 +32,7 @@ test('puts the brackets of a take that was cut short on its complete bars', () =
   expect(project.tracks[0].loop.trimEndSample).toBe(BAR_FRAMES);
 });
 
-test('hands the base cycle and 1:1 to a remaining loop when the first is cleared', () => {
+test('transfers the base cycle and 1:1 to a remaining loop when the first is cleared', () => {
   const second = { trackIndex: 2, startTick: 3 * BAR_TICKS, lengthTicks: 2 * BAR_TICKS };
 
   const project = clearLoop(addLoop(createLoopProject(), second), 0);

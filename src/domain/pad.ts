@@ -157,7 +157,7 @@ export function movePadBracket(
   return region[edge] === pad[edge] ? project : updatePad(project, padIndex, region);
 }
 
-/** The pad's pattern hits stay, so that another sound can take its part. */
+/** The pad's pattern hits stay, and play the next source that is assigned to it. */
 export function clearPad(project: Project, padIndex: number): Project {
   if (project.pads[padIndex].sourceId === null) return project;
   return removeUnusedSources(updatePad(project, padIndex, createEmptyPad(padIndex)));

@@ -24,7 +24,7 @@ const SETTING_SCHEMAS: { [Key in keyof DeviceSettings]: yup.Schema<DeviceSetting
   lastProjectId: idSchema.nullable(),
 };
 
-/** A setting that is missing or invalid takes its default, and the others are kept. */
+/** A setting that is missing or invalid takes its default, and the others are unchanged. */
 export function parseSettings(values: Readonly<Record<string, unknown>>): DeviceSettings {
   const keys = Object.keys(SETTING_SCHEMAS) as (keyof DeviceSettings)[];
   const entries = keys.map((key) => [

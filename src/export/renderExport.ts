@@ -11,7 +11,7 @@ import { writeZip, ZIP_MIME_TYPE } from './zip/writeZip';
 /** `commands` give a second engine `plan.project`, whose audio must stay loaded. */
 export type Render = { engine: AudioEngine; plan: ExportPlan; commands: Command[] };
 
-/** Rendering runs in C++; most of the time goes to the zip. */
+/** Rendering runs in C++; writing the zip takes most of the time. */
 const RENDER_PROGRESS_SHARE = 0.2;
 
 export function writeStems(task: Task, { engine, plan, commands }: Render): Promise<ExportedFile> {

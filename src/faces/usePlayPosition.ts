@@ -12,14 +12,14 @@ export function useVisibleLiveState(): LiveState | null {
   return useIsFaceVisible() ? liveState : null;
 }
 
-/** The heard position in ticks from 1:1; negative in a count-in, null when stopped or hidden. */
+/** The audible position in ticks from 1:1; negative in a count-in, null when stopped or hidden. */
 export function usePlayPosition(): DerivedValue<number | null> {
   const liveState = useVisibleLiveState();
   const snapshot = liveState?.snapshot;
   const audibleTick = liveState?.audibleTick;
   const originTick = useProject((project) => project.originTick);
   const ticksPerBar = useProject((project) => getMeter(project.timeSignature).ticksPerBar);
-  // The heard position trails the rendered one, so it is also negative just after a plain start.
+  // The audible position trails the rendered one, so it is also negative just after a plain start.
   const minPosition = useSharedValue(0);
 
   return useDerivedValue(() => {

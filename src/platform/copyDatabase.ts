@@ -9,7 +9,7 @@ const DATABASE_FILE_NAME = 'watermelon.db';
 /**
  * Android deletes a database when SQLite reports corruption, unless it was opened with an error
  * handler, and WatermelonDB passes none. Call this before the database is opened. When the database
- * is already gone, the previous copy remains.
+ * is already deleted, the previous copy remains.
  */
 export function copyAndroidDatabase(): void {
   const databaseFile = new File(Paths.document.parentDirectory, DATABASE_FILE_NAME);

@@ -41,7 +41,7 @@ test('plays a loop in phase after its clear is undone', async () => {
   expect(getPlaybackError(harness, 2.5 * BAR_FRAMES, [1.5 * BAR_FRAMES])).toBeLessThan(1e-6);
 });
 
-test('leaves a mute alone', async () => {
+test('does not undo a mute', async () => {
   const harness = await startWithLoop();
   await harness.recordLoop(1, 1);
   harness.sendToTrack(0, 'padActivated');

@@ -23,7 +23,7 @@ export type ProjectStore = StoreApi<ProjectState> & {
   /** All edits with one `gestureId` form one undo step, until `endGesture`. */
   applyGestureEdit(gestureId: string, edit: ProjectEdit): void;
   endGesture(gestureId: string): void;
-  /** For the fields that undo leaves alone: mutes, the click and pattern switches, the identity. */
+  /** For the fields that undo does not change: mutes, the click and pattern switches, the identity. */
   applyUntrackedEdit(edit: ProjectEdit): void;
   undoEdit(): void;
   redoEdit(): void;

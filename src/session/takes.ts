@@ -106,7 +106,7 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
     });
   }
 
-  // From here on there is audio to lose, and only a listed project can be found again.
+  // The project now holds audio, and only a listed project can be reopened.
   engine.addListener('recordingStarted', autosave.markListed);
   engine.addListener('takeCancelled', ({ takeId, reason }) => {
     if (reason === 'diskError') services.showToast('Could not record. Is storage full?', 'error');

@@ -14,7 +14,7 @@ async function startPractice(harness) {
 
 const finishTutorial = (harness) => harness.finishTask(harness.session.tutorial.finishTutorial());
 
-test('the tutorial is offered at the first launch only', async () => {
+test('the tutorial is shown at the first launch only', async () => {
   const harness = await startSessionHarness();
   expect(harness.session.tutorial.getState().stage).toBe('welcome');
   await finishTutorial(harness);
@@ -58,7 +58,7 @@ test('the directory of the practice project is deleted', async () => {
   expect(fs.existsSync(directory)).toBe(false);
 });
 
-test('a practice project that the player renames is kept', async () => {
+test('a practice project that the player renames is not deleted', async () => {
   const harness = await startSessionHarness();
   await startPractice(harness);
   harness.session.projectStore.applyUntrackedEdit((project) => ({ ...project, name: 'Keeper' }));
@@ -79,7 +79,7 @@ test('opening another project ends the tutorial', async () => {
   expect(getProjectNames(harness)).toEqual([]);
 });
 
-test('turning the box by hand moves to the step of the face in view', async () => {
+test('turning the box manually moves to the step of the face in view', async () => {
   const harness = await startSessionHarness();
   await startPractice(harness);
 
@@ -113,7 +113,7 @@ test('a tutorial that is restarted from within still returns to the open project
   expect(harness.getProject().id).toBe(expectedId);
 });
 
-test('a practice project that the player saves is kept', async () => {
+test('a practice project that the player saves is not deleted', async () => {
   const harness = await startSessionHarness();
   await startPractice(harness);
   const saving = harness.session.library.saveProject();

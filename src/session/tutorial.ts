@@ -75,7 +75,7 @@ export function createTutorial(core: SessionCore, parts: TutorialParts): Tutoria
     if (getPracticeId() !== null || (await openPracticeProject())) goToStep(0);
   }
 
-  /** A practice project that the player has renamed is theirs, and stays. */
+  /** A practice project that the player has renamed is not deleted. */
   async function closePracticeProject(practiceId: string): Promise<void> {
     const openProject = projectStore.getProject();
     const isOpen = openProject.id === practiceId;
@@ -105,7 +105,7 @@ export function createTutorial(core: SessionCore, parts: TutorialParts): Tutoria
     showWelcome();
   }
 
-  // The player may turn the box by hand; the tutorial continues on the face that comes into view.
+  // The player may turn the box manually; the tutorial continues on the face that comes into view.
   navigation.subscribe(({ faceId }) => {
     const { stage, stepIndex } = store.getState();
     if (stage !== 'steps' || TUTORIAL_STEPS[stepIndex].faceId === faceId) return;

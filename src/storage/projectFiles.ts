@@ -16,7 +16,7 @@ const RETENTION_MARKER_NAME = 'keep';
 
 export type SizedAudioFile = { audioFile: AudioFile; path: string; byteCount: number };
 
-/** The audio files of `versions`, which are values of one project. Missing files are left out. */
+/** The audio files of `versions`, which are values of one project. Missing files are omitted. */
 export async function findAudioFiles(
   fileSystem: FileSystem,
   projectId: string,

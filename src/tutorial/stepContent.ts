@@ -15,7 +15,7 @@ export type StepContent = {
   cardPosition: 'top' | 'bottom';
   title: string;
   message: string;
-  /** Whether the player has done what the step asks for; undefined when it asks for nothing. */
+  /** Whether the player has done the step's action; undefined for a step without one. */
   isDone?: boolean;
 };
 

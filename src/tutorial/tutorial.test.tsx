@@ -10,7 +10,7 @@ async function startTutorial(options = {}) {
   return app;
 }
 
-test('the first launch offers the tutorial, and skipping it shows the instrument', async () => {
+test('the first launch shows the tutorial, and skipping it shows the instrument', async () => {
   const app = await renderApp({ showsTutorial: true });
 
   await app.pressControl('Skip tutorial');

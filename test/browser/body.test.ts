@@ -26,7 +26,7 @@ test('a finger on an edge turns the box to the next face', async () => {
   expect(await getHeading(page, 'PERFORM').count()).toBe(0);
 });
 
-test('with reduced motion, the face stays in place during a drag', async () => {
+test('with reduced motion, the face does not move during a drag', async () => {
   const page = await openApp({ reducedMotion: 'reduce' });
   const restingBox = await getHeading(page, 'PERFORM').boundingBox();
 

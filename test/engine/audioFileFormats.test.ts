@@ -144,7 +144,7 @@ describe('unreadable files', () => {
     });
   });
 
-  test('either reads a file with one changed byte or blames the file', async () => {
+  test('either reads a file with one changed byte or reports a file error', async () => {
     const { engine, finishJob, writeFile } = createFileHarness();
     const fileErrorCodes = ['emptyFile', 'truncatedFile', 'damagedFile', 'unsupportedFormat'];
     const files = fc.constantFrom(...Object.values(AUDIO_FILE_VARIANTS));

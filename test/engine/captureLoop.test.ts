@@ -22,7 +22,7 @@ function startPlaybackUntil(frame, options = {}) {
 
 test.each([
   ['mid-bar', 3.5 * BAR_FRAMES, 1],
-  ['before the next barline is heard', 3 * BAR_FRAMES + 500, 0],
+  ['before the next barline is audible', 3 * BAR_FRAMES + 500, 0],
   ['before the last input of the bar has arrived', 3 * BAR_FRAMES + 1500, 1],
 ])('a capture %s holds the last complete bars', (_, frame, startBar) => {
   const harness = startPlaybackUntil(frame);

@@ -75,7 +75,7 @@ test('keeps the swing offsets and the downbeats of 7/8 for 100 bars', () => {
   expect(findAttackFrames(harness.getOutput())).toEqual(expectedFrames);
 });
 
-test('places barlines on a fractional originTick', () => {
+test('aligns barlines to a fractional originTick', () => {
   const harness = createEngineHarness();
   harness.engine.setMeter({ ticksPerBar: 5760, ticksPerBeat: 1440, originTick: 1234.567 });
   harness.engine.sendBatch([createSetClick([0]), { type: 'play' }]);

@@ -20,7 +20,7 @@ const CLOCK_START_FRAMES = 4_800_000;
 const RAMP_SCALE = 2 ** -22;
 
 /**
- * Time is counted in frames. The input stream's converter hears `getInput(time)`; by default that
+ * Time is counted in frames. The input stream's converter receives `getInput(time)`; by default that
  * is the output, through a cable.
  */
 function createDuplexHarness(options = {}) {
@@ -142,7 +142,7 @@ test.each([
   expect(getReportedFrames(harness.engine)).toBe(expectedFrames);
 });
 
-test('stamps MIDI clock with the time at which the output is heard', () => {
+test('stamps MIDI clock with the time at which the output is audible', () => {
   const harness = createDuplexHarness();
   harness.engine.setMidiClock({ isEnabled: true });
   harness.processBlocks(100);

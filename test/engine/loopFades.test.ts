@@ -209,7 +209,7 @@ describe('a take of a sustained tone', () => {
     return harness;
   }
 
-  test('enters and repeats without a click', () => {
+  test('starts and repeats without a click', () => {
     const output = recordTone().renderOutput(0, 4 * BEAT_FRAMES);
 
     expect(getMaxStep(output)).toBeLessThanOrEqual(MAX_SMOOTH_STEP);

@@ -156,7 +156,7 @@ describe('a loop keeps its phase', () => {
 });
 
 describe('a loop at another tempo than the transport', () => {
-  /** The transport leaves 120 BPM twice, so that no fixed origin gives the loop's phase. */
+  /** The tempo departs from 120 BPM twice, so that no fixed origin gives the loop's phase. */
   async function changeTemposWithoutStretch() {
     const harness = await playImpulseLoop();
     harness.engine.setTempo({ bpm: 60 });

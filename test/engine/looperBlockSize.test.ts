@@ -38,7 +38,7 @@ async function renderScript(sampleRate, blockSize) {
     outputLatencyFrames: 333,
   });
   harness.engine.setMeter({ ticksPerBar: TICKS_PER_BAR, ticksPerBeat: 360, originTick: 0 });
-  // This period is shorter than the largest block, so an overdub is heard within the same block.
+  // This period is shorter than the largest block, so an overdub plays back within the same block.
   await harness.loadLoop('loop', createNoise(2, 2000, 0.1), { periodTicks: 130.3 });
   for (const [frame, sendCommand] of SCRIPT) {
     harness.processUntil(frame);

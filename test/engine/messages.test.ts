@@ -30,7 +30,7 @@ describe('an invalid message', () => {
       'sound.pitchSemitones (30) must be a number from -24 to 24',
     ],
     [{ type: 'batch', commands: [1] }, 'commands ([1]) must be an array of at most 1024 objects'],
-  ])('%j is answered with its field and value', async (message, expected) => {
+  ])('%j is reported with its field and value', async (message, expected) => {
     const harness = await createPadHarness(createConstant(0.5, 100));
 
     harness.binding.sendCommand(JSON.stringify(message));
@@ -145,7 +145,7 @@ describe('while the audio thread is stalled and the queue is full', () => {
     expect(harness.getTake().endReason).toBe('transportStopped');
   });
 
-  test('one block makes room again', () => {
+  test('accepts commands again after one block', () => {
     const harness = createEngineHarness();
     fillQueue(harness);
     harness.processFrames(1);

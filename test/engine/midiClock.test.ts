@@ -26,7 +26,7 @@ function createClockHarness({ isEnabled = true, ...options } = {}) {
 const getTypes = (messages) => messages.map((message) => message.type);
 const getClocks = (messages) => messages.filter((message) => message.type === 'clock');
 
-/** The engine frame that is heard at the message's time, given no output latency. */
+/** The engine frame that is audible at the message's time, given no output latency. */
 const getFrame = (message) => message.timestampNs / NS_PER_FRAME - LIMITER_DELAY_FRAMES;
 
 test('sends nothing while it is disabled', () => {
@@ -51,7 +51,7 @@ test('sends Start a millisecond before the first clock', () => {
   expect(clock.timestampNs - start.timestampNs).toBe(1_000_000);
 });
 
-test('stamps the first clock with the time at which the downbeat is heard', () => {
+test('stamps the first clock with the time at which the downbeat is audible', () => {
   const outputLatencyFrames = 700;
   const harness = createClockHarness({ outputLatencyFrames });
   const hits = [{ tick: 0, voice: 'hat', isAccent: true }];

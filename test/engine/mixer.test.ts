@@ -58,7 +58,7 @@ describe('gains', () => {
 describe('the input', () => {
   const input = (frame, channelIndex) => [0.25, 0.5][channelIndex];
 
-  test('is not heard without monitoring', () => {
+  test('is silent without monitoring', () => {
     const harness = createEngineHarness({ input });
 
     harness.processFrames(500);
@@ -114,13 +114,13 @@ describe('click routing', () => {
   }
 
   test.each([false, true])(
-    'a click on the master is heard and metered (computer: %s)',
+    'a click on the master is audible and metered (computer: %s)',
     (isComputer) => {
       expect(playClick(true, isComputer)).toEqual({ isAudible: true, isMetered: true });
     },
   );
 
-  test('a guide click is heard on the phone but not metered', () => {
+  test('a guide click is audible on the phone but not metered', () => {
     expect(playClick(false, false)).toEqual({ isAudible: true, isMetered: false });
   });
 

@@ -31,7 +31,7 @@ function finishOverdub(harness, endFrame) {
   harness.waitUntilIdle();
 }
 
-test('earlier passes are heard on later ones, at the time they were played', async () => {
+test('earlier passes play during later ones, at the time they were played', async () => {
   const harness = await startOverdub(createImpulseInput([10_000, BEAT_FRAMES + 15_000]));
 
   const passes = [0, 1, 2].map((pass) =>

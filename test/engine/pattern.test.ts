@@ -56,7 +56,7 @@ describe('a gate hit', () => {
 
   test.each([
     ['', []],
-    [' although the pad is released by hand', [{ type: 'releasePad', padIndex: 0 }]],
+    [' although the pad is released manually', [{ type: 'releasePad', padIndex: 0 }]],
     [' although the pattern is erased', [createSetPattern([])]],
   ])('is released after its duration%s', async (_, commands) => {
     const harness = await startGate();
@@ -68,7 +68,7 @@ describe('a gate hit', () => {
     expect(findEndFrame(harness.getOutput())).toBe(12_240);
   });
 
-  test('does not release a later hit by hand', async () => {
+  test('does not release a later manual hit', async () => {
     const harness = await startGate();
     harness.processFrames(1_000);
 
@@ -79,7 +79,7 @@ describe('a gate hit', () => {
   });
 });
 
-describe('a hit by hand just before a step', () => {
+describe('a manual hit just before a step', () => {
   async function triggerManually(previousHits, recordedHits) {
     const harness = await startPattern(createSetPattern(previousHits));
     harness.processFrames(22_000);

@@ -39,7 +39,7 @@ describe('a disk that fills during a take', () => {
     expect(getMaxDifference(harness.readTake()[0], getExpectedTake(frameCount))).toBe(0);
   });
 
-  test('leaves a manifest that describes the kept take', async () => {
+  test('leaves a manifest that describes the stored take', async () => {
     const harness = recordWithFreeBytes(1_000_000);
 
     expect(await harness.recoverTakes()).toEqual([harness.getTake()]);

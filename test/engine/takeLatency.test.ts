@@ -30,7 +30,7 @@ function setClick(harness, isEnabled) {
   harness.engine.setClick({ hits: HI_HAT_HITS, isEnabled, isRoutedToMaster: true });
 }
 
-test('a take of the click through a loopback lands on the click from its first repeat', () => {
+test('a take of the click through a loopback aligns with the click from its first repeat', () => {
   const setups = fc.record({
     sampleRate: fc.constantFrom(44_100, 48_000),
     blockSize: fc.constantFrom(63, 256, 1024),
@@ -96,7 +96,7 @@ test('a latency change during a take does not shift its audio', () => {
   expect(getMaxDifference(harness.readTake()[0], getExpectedTake(0, BAR_FRAMES, 1000))).toBe(0);
 });
 
-describe('with a boundary that is rendered but not yet heard', () => {
+describe('with a boundary that is rendered but not yet audible', () => {
   const options = {
     input: getNoiseSample,
     outputLatencyFrames: 4000,

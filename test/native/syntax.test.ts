@@ -6,7 +6,7 @@ import { listModuleFiles, readModuleFile } from './nativeProject';
 
 registerDynamicLanguage({ kotlin, swift });
 
-/** The parser marks text that it cannot place as ERROR, and inserts a missing token as an empty leaf. */
+/** The parser marks text that it cannot parse as ERROR, and inserts a missing token as an empty leaf. */
 function findErrorLines(node) {
   const { start, end } = node.range();
   const isMissingToken = node.isLeaf() && start.index === end.index;

@@ -38,7 +38,7 @@ test('saves every 2 s during continuous editing', async () => {
   expect(await getStoredBpm(harness)).toBe(160);
 });
 
-test('saves at once when the app goes to the background', async () => {
+test('saves at once when the app enters the background', async () => {
   const harness = await startSessionHarness();
   await applyEdit(harness, { bpm: 90 });
 

@@ -70,7 +70,7 @@ test('a backup restores beside its original as a new project', async () => {
   expect(getProjectNames(harness)).toEqual(['Song copy', 'Song']);
 });
 
-test('a project that has lost a file can be backed up and restored', async () => {
+test('a project with a missing file can be backed up and restored', async () => {
   const harness = await startWithSong();
   fs.rmSync(harness.resolvePath(getAudioFilePath(harness.getProject().id, 'loop0')));
 

@@ -152,7 +152,7 @@ describe('stems', () => {
     expect(getStemPeak(stems['click.wav']) / clickPeak).toBeCloseTo(10 ** (gainDb / 20), 2);
   });
 
-  test('hold a whole loop that was kept at a slower tempo, and say so', async () => {
+  test('hold a whole loop that has a slower tempo, which the tempo map states', async () => {
     const harness = await startSessionHarness();
     await addLoop(harness, 0);
     await applyEdit(harness, { bpm: 150 });

@@ -29,7 +29,7 @@ function writeFile(harness, appPath) {
   fs.writeFileSync(harness.resolvePath(appPath), 'content');
 }
 
-function startAgain(harness, options) {
+function restartSession(harness, options) {
   harness.close();
   const next = createSessionHarness({ ...options, dataDirectory: harness.dataDirectory });
   return next.finishTask(next.session.start());
@@ -79,7 +79,7 @@ describe('a database that cannot be used', () => {
     const bytes = fs.readFileSync(getDatabasePath(harness)).fill(0x55, 0, 100);
     fs.writeFileSync(getDatabasePath(harness), bytes);
 
-    await expect(startAgain(harness)).rejects.toMatchObject({ code: 'SQLITE_NOTADB' });
+    await expect(restartSession(harness)).rejects.toMatchObject({ code: 'SQLITE_NOTADB' });
 
     expect(fs.readFileSync(getDatabasePath(harness)).equals(bytes)).toBe(true);
   });
@@ -90,12 +90,12 @@ describe('a database that cannot be used', () => {
     executeSql(harness, 'pragma user_version = 99');
     const bytes = fs.readFileSync(getDatabasePath(harness));
 
-    await expect(startAgain(harness)).rejects.toThrow(NewerDatabaseError);
+    await expect(restartSession(harness)).rejects.toThrow(NewerDatabaseError);
 
     expect(fs.readFileSync(getDatabasePath(harness)).equals(bytes)).toBe(true);
   });
 
-  test('opens when the start is tried again after the fault has gone', async () => {
+  test('opens when the start is retried after the fault is cleared', async () => {
     const harness = await startWithSong();
     harness.close();
     const bytes = fs.readFileSync(getDatabasePath(harness));
@@ -128,7 +128,7 @@ describe('a database that cannot be used', () => {
     expect(fs.readdirSync(path.join(directory, timestamp))).toEqual(['watermelon.db']);
   });
 
-  test('costs no audio when the system has deleted it', async () => {
+  test('retains the audio when the system has deleted it', async () => {
     const harness = await startWithSong();
     fs.rmSync(getDatabasePath(harness));
 

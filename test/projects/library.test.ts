@@ -38,7 +38,7 @@ describe('a new project', () => {
     expect(getProjectNames(harness)).toEqual(['Untitled 1']);
   });
 
-  test('leaves nothing behind when it is never changed', async () => {
+  test('is removed entirely when it is never changed', async () => {
     const harness = await startSessionHarness();
     const { id } = harness.getProject();
 
@@ -49,7 +49,7 @@ describe('a new project', () => {
 });
 
 describe('SAVE', () => {
-  test('writes an untitled project before it asks for a name', async () => {
+  test('writes an untitled project before it prompts for a name', async () => {
     const harness = await startSessionHarness();
 
     void harness.session.library.saveProject();

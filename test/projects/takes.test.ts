@@ -42,7 +42,7 @@ async function endTake(harness) {
 }
 
 /** Processes audio, which a take needs in order to end, until `promise` settles. */
-async function processUntilSettled(harness, promise) {
+async function finishTaskWithAudio(harness, promise) {
   await harness.processFrames(2000);
   return harness.finishTask(promise);
 }
@@ -68,7 +68,7 @@ describe('a finished take', () => {
   });
 });
 
-test('a take that fills the disk ends, says so and is there at the next launch', async () => {
+test('a take that fills the disk ends with a notice and opens at the next launch', async () => {
   const harness = await recordTone(0.5);
 
   runWithFileSizeLimit(4 * SAMPLE_RATE, () => {
@@ -135,7 +135,7 @@ describe('changing project', () => {
   test('first finishes a running take, which stays in its own project', async () => {
     const harness = await recordTone(0.5);
 
-    await processUntilSettled(harness, harness.session.library.openNewProject());
+    await finishTaskWithAudio(harness, harness.session.library.openNewProject());
 
     expect(getLoop(harness)).toBeNull();
     expect((await openNewestProject(harness)).tracks[0].loop).not.toBeNull();
@@ -153,7 +153,7 @@ describe('changing project', () => {
     const harness = await recordTone(0.5);
 
     const saving = harness.session.library.saveProjectAs();
-    await processUntilSettled(harness, answerOperation(harness, saving, 'SAVE COPY', 'Copy'));
+    await finishTaskWithAudio(harness, answerOperation(harness, saving, 'SAVE COPY', 'Copy'));
 
     const relaunched = await relaunchSession(harness);
     expect(relaunched.getProject().name).toBe('Copy');
@@ -165,7 +165,7 @@ describe('before a take', () => {
   const startWithLowStorage = () =>
     startSessionHarness({ system: { freeByteCount: LOW_FREE_BYTE_COUNT } });
 
-  test('recording starts synchronously when there is nothing to ask', async () => {
+  test('recording starts synchronously when no prompt is needed', async () => {
     const harness = await startSessionHarness();
     const startRecording = jest.fn();
 
@@ -184,7 +184,7 @@ describe('before a take', () => {
     expect(isTakeActive(harness)).toBe(false);
   });
 
-  test('RECORD ANYWAY arms the track, and the next take is not held up', async () => {
+  test('RECORD ANYWAY arms the track, and the next take starts without a prompt', async () => {
     const harness = await startWithLowStorage();
     await tapTrack(harness, 0);
     const startRecording = jest.fn();

@@ -2,7 +2,7 @@ const FILE_WRITE_METHODS = ['createDirectory', 'copyFile', 'deletePath'];
 
 /**
  * Makes the app's file and database writes fail. Pass `wrapServices` to a session harness.
- * `shouldFail(name)` is asked before each write, and every write is appended to `writeNames`.
+ * `shouldFail(name)` is called before each write, and every write is appended to `writeNames`.
  */
 export function createFaults() {
   const faults = { shouldFail: () => false, writeNames: [], wrapServices };

@@ -50,7 +50,7 @@ const captureLatency: Scenario = async (page, capture) => {
   await setInputSignal(page, 'silence');
   await getButton(page, 'MEASURE').click();
   await getButton(page, 'MEASURE AGAIN').waitFor();
-  await capture('io-measurement-not-heard');
+  await capture('io-measurement-not-detected');
 
   await setInputSignal(page, 'loopback');
   await getButton(page, 'MEASURE AGAIN').click();

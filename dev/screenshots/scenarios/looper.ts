@@ -22,7 +22,7 @@ function sendToTrack(page: Page, trackIndex: number, type: GestureEvent['type'])
   );
 }
 
-/** Runs the engine to `beat`, counted from 1:1, and pauses it there for as long as a picture takes. */
+/** Runs the engine to `beat`, counted from 1:1, and pauses it there for the screenshot. */
 async function playToBeat(page: Page, beat: number): Promise<void> {
   await page.evaluate(
     async ({ tick, indexes }) => {
@@ -109,7 +109,7 @@ const captureLoopAdjust: Scenario = async (page, capture) => {
 const captureTempoChange: Scenario = async (page, capture) => {
   await page.evaluate(() => preview.session.tempo.commitBpm(110));
   await capture('tempo-prompt');
-  // A stretch this short ends before a picture can be taken, so its job is held at 60%.
+  // A stretch this short ends before a screenshot can be taken, so its job is held at 60%.
   await page.evaluate(() => {
     preview.session.engine.mixLayers = (_, options) => {
       options?.onProgress?.(0.6);

@@ -88,7 +88,7 @@ const captureProjects: Scenario = async (page, capture) => {
   await page.evaluate(() => {
     preview.system.setState({ freeByteCount: null });
     const { services, library } = preview.session;
-    // Slows the export down, so that its progress is still shown when the picture is taken.
+    // Slows the export down, so that its progress is still shown in the screenshot.
     services.waitForIdle = services.lifecycle.waitMs.bind(null, 50);
     void library.exportProject('stems', 16);
   });

@@ -7,7 +7,7 @@ import type { Edge } from './faceGraph';
 export type Turn = { fromFaceId: FaceId; toFaceId: FaceId | null; edge: Edge };
 
 /**
- * Android discards translation along z, so a face is placed by two nested views: the inner one
+ * Android discards translation along z, so a face is positioned by two nested views: the inner one
  * rotates about its center under `perspective`, and the outer one scales and offsets the result.
  */
 export type Projection = {

@@ -5,7 +5,7 @@ export const MAX_STEPS_PER_LINE = 12;
 
 export type StepColumn = {
   stepIndex: number;
-  /** The count that a musician would say: "1", "&" or a dot. */
+  /** The step's count: "1", "&" or a dot. */
   countText: string;
   /** True in every second pulse, so that the eye can group the steps. */
   isShaded: boolean;

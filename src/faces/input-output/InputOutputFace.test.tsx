@@ -19,7 +19,7 @@ async function openFace(options) {
   return app;
 }
 
-test('a tap on the meter asks for the microphone', async () => {
+test('a tap on the meter requests the microphone permission', async () => {
   const app = await openFace({ system: { permission: 'undetermined' } });
 
   await app.pressControl(/^Input, .*TAP TO SEE THE LEVEL/);
@@ -76,7 +76,7 @@ test('without a computer both toggles are disabled, with a hint', async () => {
   expect(screen.getAllByText('Connect to a computer')).toHaveLength(2);
 });
 
-test('on Android only the clock is offered, and the audio toggle says why', async () => {
+test('on Android only the clock is enabled, and the audio toggle shows the reason', async () => {
   await openFace({ host: { isConnected: true, supportsAudio: false } });
 
   expect(getSwitch('MIDI CLOCK OUT')).toBeEnabled();

@@ -68,7 +68,7 @@ test('moves a bracket by screen reader', async () => {
   expect(screen.getByText('3 BEATS · 1.500 s')).toBeOnTheScreen();
 });
 
-test('offers TO PAD only for a region of at most 60 s', async () => {
+test('enables TO PAD only for a region of at most 60 s', async () => {
   const app = await renderLoopAdjust({ barCount: 31, createChannels: createSilence });
   expect(getButton('TO PAD')).toBeDisabled();
 
@@ -78,7 +78,7 @@ test('offers TO PAD only for a region of at most 60 s', async () => {
   expect(getButton('TO PAD')).toBeEnabled();
 });
 
-test('says that the loop is empty after its take is undone', async () => {
+test('shows that the loop is empty after its take is undone', async () => {
   const app = await renderLoopAdjust();
 
   await app.pressControl('Undo');

@@ -11,7 +11,7 @@ export const INPUT_METER_HEIGHT = 14;
 
 const HIT_SLOP = { top: 8, bottom: 22 };
 
-/** The input level. Until the microphone is allowed, a tap asks for it. */
+/** The input level. Until the microphone is allowed, a tap requests the permission. */
 export function InputMeter(): ReactElement {
   const { device, services } = useSession();
   const snapshot = useVisibleLiveState()?.snapshot;

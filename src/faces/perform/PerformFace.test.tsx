@@ -84,7 +84,7 @@ test('shows locked pads while the denied microphone is a source', async () => {
   expect(getButton('Loop 1, empty')).toBeOnTheScreen();
 });
 
-test('asks for the microphone on a tap on the meter', async () => {
+test('requests the microphone permission on a tap on the meter', async () => {
   const app = await renderLooperApp({ system: { permission: 'undetermined' } });
 
   await app.pressControl('INPUT');

@@ -2,7 +2,7 @@ import { colors, type IconName } from '../../controls';
 import type { AudioStatus } from '../../session/engineSync/audioCache';
 import type { TrackState } from '../../session/looper/trackMachine';
 
-/** The track's state, refined by what keeps it from recording or sounding. */
+/** The track's state, refined by what prevents recording or playback. */
 export type PadState = TrackState | 'locked' | 'loading' | 'damaged';
 
 type PadColors = { capColor: string; ringColor: string; waveformColor: string };

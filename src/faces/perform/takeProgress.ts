@@ -20,7 +20,7 @@ export function getTakeCaption(timing: TakeTiming, meter: Meter): string {
   'worklet';
   const { audibleTick, startTick, endTick } = timing;
   if (audibleTick < startTick) {
-    // A count-in is first heard one output latency after it is rendered.
+    // A count-in becomes audible one output latency after it is rendered.
     const beatCount = Math.ceil((startTick - audibleTick) / meter.ticksPerBeat);
     return `IN ${formatCount(Math.min(beatCount, meter.beatsPerBar), 'beat').toUpperCase()}`;
   }

@@ -7,7 +7,7 @@ import { colors } from '../../controls';
 import { useProject } from '../../session/react/hooks';
 import { useLiveState } from '../../session/react/LiveStateProvider';
 
-/** Shows how far the pattern has played, so that the player knows when it comes round. */
+/** Shows how far the pattern has played in its current pass. */
 export function PatternProgress(): ReactElement | null {
   const startTick = useProject((project) => project.pattern?.startTick);
   const lengthTicks = useProject((project) => project.pattern?.lengthTicks);

@@ -11,7 +11,7 @@ import { useVisibleLiveState } from '../usePlayPosition';
 
 const FADE_OUT_MS = 120;
 
-/** 1 while the pad is heard, whether it was played by hand or by the pattern. */
+/** 1 while the pad is audible, whether a touch or the pattern triggered it. */
 export function usePadLight(padIndex: number): SharedValue<number> {
   const snapshot = useVisibleLiveState()?.snapshot ?? null;
   const light = useSharedValue(0);

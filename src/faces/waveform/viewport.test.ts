@@ -3,7 +3,7 @@ import { convertSampleToX, MIN_VIEWPORT_SAMPLES, scrollViewport, zoomViewport } 
 const FRAME_COUNT = 10_000;
 const wholeViewport = { startSample: 0, sampleCount: FRAME_COUNT };
 
-test('keeps the focused sample in place while zooming', () => {
+test('keeps the focused sample at the same x while zooming', () => {
   const zoomed = zoomViewport(wholeViewport, 8, 2500, FRAME_COUNT);
 
   expect(convertSampleToX(zoomed, 2500, 300)).toBeCloseTo(75);

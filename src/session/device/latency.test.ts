@@ -63,7 +63,7 @@ describe('a device that reports 1,000 frames and delays by 2,050', () => {
   });
 });
 
-test('keeps the latency and says so when nothing is heard', async () => {
+test('keeps the latency and shows a prompt when no signal is detected', async () => {
   const harness = await startDeviceHarness();
   harness.session.device.setRoundTripSeconds(0.01);
 

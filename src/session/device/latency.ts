@@ -9,7 +9,7 @@ import { getRouteKey } from './routeRules';
 export const ROUND_TRIP_RANGE_SECONDS = { min: 0, max: 1 };
 
 export type Latency = {
-  /** Stops the transport, plays the test signal and stores the round trip if it is heard. */
+  /** Stops the transport, plays the test signal and stores the round trip if it is detected. */
   measureLatency(): Promise<void>;
   /** Stores the round trip of the current route. Null returns to the reported latency. */
   setRoundTripSeconds(seconds: number | null): void;

@@ -2,7 +2,7 @@ import { startDeviceHarness } from '../../../test/support/deviceHarness';
 
 const UNDETERMINED_PERMISSION = { permission: 'undetermined' };
 
-test('does not ask for the microphone at launch', async () => {
+test('does not request the microphone permission at launch', async () => {
   const harness = await startDeviceHarness({ system: UNDETERMINED_PERMISSION });
 
   expect(harness.system.getState().permission).toBe('undetermined');
@@ -13,7 +13,7 @@ test.each([
   ['arming a track', (harness) => harness.armTrack()],
   ['monitoring', ({ session }) => session.device.setMonitoring(true)],
   ['MEASURE', ({ session }) => void session.device.measureLatency()],
-])('asks for the microphone and opens the input on %s', async (_name, useInput) => {
+])('requests the microphone permission and opens the input on %s', async (_name, useInput) => {
   const harness = await startDeviceHarness({ system: UNDETERMINED_PERMISSION });
 
   await useInput(harness);

@@ -9,7 +9,7 @@ function getInterfaceName(route: AudioRoute): string | null {
   return route.inputKind === 'usb' ? route.inputName : null;
 }
 
-/** The one most important thing to say about a new route. */
+/** The highest-priority notice for a new route. */
 function getRouteNotice(route: AudioRoute, previous: AudioRoute | null): string | null {
   if (route.outputKind === 'bluetooth' && previous?.outputKind !== 'bluetooth') {
     return 'Bluetooth delays the sound. Use a cable to play live.';

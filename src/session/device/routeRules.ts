@@ -1,7 +1,7 @@
 import type { AudioRoute } from '../../../modules/audio-engine/src';
 import type { DeviceSettings } from '../../domain/settings';
 
-/** True when the phone's microphone hears its own speaker. */
+/** True when the phone's microphone picks up its own speaker. */
 export function canFeedBack(route: AudioRoute): boolean {
   return route.inputKind === 'builtIn' && route.outputKind === 'speaker';
 }

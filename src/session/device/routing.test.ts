@@ -170,7 +170,7 @@ describe('notices', () => {
     ['Studio 2×2 disconnected', INTERFACE_ROUTE, SPEAKER_ROUTE],
     ['Now running at 44.1 kHz', INTERFACE_ROUTE, SLOW_INTERFACE],
     ['Bluetooth delays the sound. Use a cable to play live.', SPEAKER_ROUTE, BLUETOOTH_ROUTE],
-  ])('say "%s"', async (expectedMessage, route, nextRoute) => {
+  ])('show "%s"', async (expectedMessage, route, nextRoute) => {
     const harness = await startDeviceHarness({ route });
 
     await harness.setHardware({ route: nextRoute });

@@ -17,7 +17,7 @@ import { backUpProject, exportProject, restoreProject } from './shareProject';
 import { trackThumbnail } from './thumbnails';
 
 /**
- * The stored projects. The operations ask their own questions and show their own failures, so only
+ * The stored projects. The operations show their own prompts and failures, so only
  * `loadLibrary` rejects.
  */
 export type Library = StoreApi<LibraryState> & {
@@ -26,7 +26,7 @@ export type Library = StoreApi<LibraryState> & {
   openLastProject(): Promise<void>;
   /** Resolves with false when the open project cannot be saved and the player stays in it. */
   openNewProject(): Promise<boolean>;
-  /** `history` is what the project had when it was last open. Its audio files are kept. */
+  /** `history` is what the project had when it was last open. Its audio files are retained. */
   openProject(projectId: string, history?: EditHistory): Promise<void>;
   selectProject(projectId: string): void;
   saveProject(): Promise<void>;
@@ -48,7 +48,7 @@ const DATABASE_MISSING_TEXT = {
 
 async function connectLibrary(core: SessionCore, parts: LibraryParts): Promise<LibraryContext> {
   const { fileSystem, logError } = core.services;
-  // First, because stale exports may be what keeps the database from being written.
+  // First, because stale exports may occupy the storage that the database needs.
   await emptyDirectory(fileSystem, CACHE_DIRECTORY).catch(logError);
   const repository = createRepository(await openDatabase(core.services));
   const settings = await repository.loadSettings();

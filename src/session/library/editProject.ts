@@ -80,7 +80,7 @@ export async function renameProject(context: LibraryContext, projectId: string):
   );
 }
 
-/** The rows go first: a directory without rows is removed when a project is next opened. */
+/** The rows are deleted first: a directory without rows is removed when a project is next opened. */
 async function removeProject(context: LibraryContext, projectId: string): Promise<void> {
   const { library, services, takes, autosave, projectStore } = context;
   if (context.isOpen(projectId)) {

@@ -8,7 +8,7 @@ import { createStorageWarning } from './storageWarning';
 export type RecordingGate = {
   /**
    * Calls `startRecording` once the input (if needed) and the storage allow a take, and not at all
-   * if the player declines. The call is synchronous when there is nothing to ask.
+   * if the player declines. The call is synchronous when no prompt is needed.
    */
   runWhenReadyToRecord(needsInput: boolean, startRecording: () => void): void;
   /** Measures the free storage on which the warning before a take is based. */

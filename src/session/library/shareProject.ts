@@ -18,7 +18,7 @@ const EXPORTS = {
   mix: { title: 'Exporting the mix', readyTitle: 'Your mix is ready', write: writeMix },
 };
 
-/** Loops and sounds whose audio is damaged are left out. Audio that is still loading is counted. */
+/** Loops and sounds whose audio is damaged are omitted. Audio that is still loading is counted. */
 export function planProjectExport(
   { engine, audioCache }: SessionCore,
   project: Project,

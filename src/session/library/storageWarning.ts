@@ -7,7 +7,7 @@ export type StorageWarning = {
   refreshFreeStorage(): Promise<void>;
   /** By the last measurement, so that arming never waits for the file system. */
   isDue(): boolean;
-  /** Measures again and asks if storage is still low. Resolves with whether to record. */
+  /** Measures again and prompts if storage is still low. Resolves with whether to record. */
   confirmRecording(): Promise<boolean>;
   /** For a take that has been armed already: a drop since the last measurement gives a toast. */
   checkAfterArming(): Promise<void>;

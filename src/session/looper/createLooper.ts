@@ -37,7 +37,7 @@ function createTrackActor(context: LooperContext, trackIndex: number): TrackActo
   return actor;
 }
 
-/** `takes` settles a take before these listeners run, so the machine's take ID is kept here. */
+/** `takes` deactivates a take before these listeners run, so the last take ID is stored here. */
 function showTakeNotices(context: LooperContext, actor: TrackActor, trackIndex: number): void {
   let lastTakeId: string | null = null;
   actor.subscribe((snapshot) => (lastTakeId = snapshot.context.takeId ?? lastTakeId));

@@ -25,7 +25,7 @@ import { TEMPO_CHANGING_MESSAGE, TEMPO_LOCKED_MESSAGE } from './tempo';
 
 export type LoopAdjustState = {
   snap: SnapMode;
-  /** The brackets during a gesture: heard, but not yet in the project. */
+  /** The brackets during a gesture: previewed, but not yet in the project. */
   draft: { trackIndex: number; loop: Loop; trim: Trim } | null;
   isSoloed: boolean;
 };

@@ -106,7 +106,7 @@ test('unmutes the loop that is overdubbed', async () => {
   expect(await measureBar(harness, 3, [1, 2])).toBeLessThan(1e-6);
 });
 
-test('says why it cannot overdub while another track records', async () => {
+test('reports why it cannot overdub while another track records', async () => {
   const harness = await startWithLoop();
   harness.tapPad(1);
   await harness.processFrames(BAR_FRAMES);

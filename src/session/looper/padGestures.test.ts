@@ -71,7 +71,7 @@ test('stays on Perform when the touch that armed a track is held', async () => {
 });
 
 test.each(['playing', 'muted'])(
-  'a double tap asks to clear and leaves a loop %s',
+  'a double tap prompts to clear and leaves a loop %s',
   async (state) => {
     const harness = await startWithLoop();
     if (state === 'muted') harness.sendToTrack(0, 'padActivated');
@@ -119,7 +119,7 @@ test('records audibly on a track whose muted loop was cleared', async () => {
   expect(getPlaybackError(harness, takeFrame + BAR_FRAMES, [takeFrame])).toBeLessThan(1e-6);
 });
 
-test('keeps a take that is asked to clear while its last input arrives', async () => {
+test('ignores a clear request while the last input of a take arrives', async () => {
   const options = { project: { quantize: 'free' }, reportedRoundTripFrames: 3000 };
   const harness = await startLooperSession(options);
   harness.tapPad(0);

@@ -190,7 +190,7 @@ describe('notices', () => {
     expect(harness.getToastMessages()).toEqual([expect.stringContaining('Headphones')]);
   });
 
-  test('says that a take closed at 64 bars', async () => {
+  test('reports that a take closed at 64 bars', async () => {
     const harness = await startLooperSession({ project: { bpm: 240 }, input: null });
     harness.tapPad(0);
 
@@ -200,7 +200,7 @@ describe('notices', () => {
     expect(harness.getToastMessages()).toEqual(['Loop 1 reached 64 bars and closed']);
   });
 
-  test('says that an interrupted take is kept', async () => {
+  test('reports that an interrupted take is stored', async () => {
     const harness = await startLooperSession();
     harness.tapPad(0);
     await harness.processFrames(2.5 * BAR_FRAMES);

@@ -22,7 +22,7 @@ export function getTakeByteCount({ engine }: LooperContext, seconds: number): nu
   });
 }
 
-/** What is left of the project's audio limit, after the take that is being recorded. */
+/** The remainder of the project's audio limit, after the take that is being recorded. */
 export function getFreeTakeByteCount(context: LooperContext): number {
   const takeSeconds = context.engine.readSnapshot()[SnapshotIndex.takeSeconds];
   const availableByteCount = getAvailableByteCount(context.projectStore.getProject());

@@ -5,7 +5,7 @@ import { canFeedBack } from '../device/routeRules';
 import type { LooperContext } from './looperContext';
 import { needsInput } from './recordingChecks';
 
-// The player asked for the other reasons, or they concern storage, which `takes` reports.
+// The other reasons are the player's own actions, or concern storage, which `takes` reports.
 const END_NOTICES: Partial<Record<TakeEndReason, string>> = {
   lengthLimit: `reached ${MAX_LOOP_BARS} bars and closed`,
   streamStopped: 'was interrupted. The take is kept.',

@@ -24,7 +24,7 @@ export type TrackEvent =
   | { type: 'takeAllowed' | 'overdubAllowed' | 'trackChanged' }
   | { type: 'takeRequested' | 'overdubRequested' | 'captureRequested'; takeId: string }
   | { type: 'recordingStarted' | 'recordingEnded' }
-  /** The take is in the project or cancelled. It `isPlaying` if it is kept and Stop did not end it. */
+  /** The take is in the project or cancelled. It `isPlaying` if it is added and Stop did not end it. */
   | { type: 'takeDeactivated'; isPlaying: boolean };
 
 type TrackContext = {

@@ -10,9 +10,9 @@ import { useSession } from './hooks';
 export type LiveState = {
   /** Indexed by `SnapshotIndex`. It is not written while nothing moves. */
   snapshot: SharedValue<number[]>;
-  /** Add this to a running position of `snapshot` to get the position that is heard now. */
+  /** Add this to a running position of `snapshot` to get the currently audible position. */
   audibleOffsetSeconds: SharedValue<number>;
-  /** The timeline tick that is heard now. */
+  /** The currently audible timeline tick. */
   audibleTick: SharedValue<number>;
 };
 

@@ -14,7 +14,7 @@ import type { SelectionState } from './selection';
 export type ChopDraft = {
   sourceId: string;
   region?: SampleRegion;
-  /** Tapped or dragged by hand. */
+  /** Tapped or dragged by the player. */
   markers?: Markers;
 };
 

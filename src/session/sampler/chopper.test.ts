@@ -52,7 +52,7 @@ describe('auto chop', () => {
 });
 
 describe('tap chop', () => {
-  test('sets a marker where the audio was heard, not where it was rendered', async () => {
+  test('sets a marker at the audible position, not the rendered one', async () => {
     const { harness, chopper } = await startWithBreak(4, 'tap', { outputLatencyFrames: 4800 });
     chopper.toggleListening();
     await harness.processFrames(FRAMES_PER_HIT + 4800 + LIMITER_DELAY_FRAMES);
@@ -63,7 +63,7 @@ describe('tap chop', () => {
     expect(getSliceStarts(harness)).toEqual([0, FRAMES_PER_HIT]);
   });
 
-  test('does not offer sampling when an empty pad sets a marker', async () => {
+  test('does not open the sampling prompt when an empty pad sets a marker', async () => {
     const { harness, chopper } = await startWithBreak(4, 'tap');
     chopper.toggleListening();
     await harness.processFrames(FRAMES_PER_HIT);
@@ -136,7 +136,7 @@ test('a second chop works inside the brackets of its preview', async () => {
   expect(getSliceStarts(harness)).toEqual([48_000, 72_000]);
 });
 
-test('a chop goes to the bank in view', async () => {
+test('a chop fills the bank in view', async () => {
   const { harness, chopper } = await startWithBreak(4, 'grid');
 
   harness.sampler.selection.selectBank(1);

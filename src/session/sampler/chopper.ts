@@ -37,9 +37,9 @@ export type Chopper = StoreApi<ChopperState> & {
   auditionSlice(slice: SampleRegion): void;
   /** Plays the chop region from its start and replaces the tapped markers, or stops playing. */
   toggleListening(): void;
-  /** Sets a marker at the position that is heard now. */
+  /** Sets a marker at the currently audible position. */
   tapMarker(): void;
-  /** Leaves the preview, unless it holds markers that were set by hand. */
+  /** Closes the preview, unless it holds tapped or dragged markers. */
   dismissPreview(): void;
   commitChop(): void;
 };

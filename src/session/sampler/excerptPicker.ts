@@ -15,7 +15,7 @@ export type InspectedFile = {
 
 export type ExcerptState = { startSeconds: number; isListening: boolean };
 
-/** Chooses which `MAX_SAMPLE_SECONDS` of a long file to keep. */
+/** Chooses which `MAX_SAMPLE_SECONDS` of a long file to import. */
 export type ExcerptPicker = StoreApi<ExcerptState> & {
   file: InspectedFile;
   moveStart(offsetSeconds: number): void;

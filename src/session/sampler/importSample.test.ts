@@ -149,7 +149,7 @@ describe.each([
     });
   });
 
-  test('leaves the pad unchanged and no file behind', async () => {
+  test('leaves the pad unchanged and deletes its files', async () => {
     const harness = await startSamplerHarness();
     const project = harness.getProject();
 
@@ -167,7 +167,7 @@ function replaceText(bytes, text, replacement) {
   return copy;
 }
 
-test('full storage during decoding is not blamed on the file', async () => {
+test('full storage during decoding is not reported as a fault of the file', async () => {
   const decodeToWav = () => Promise.reject(new EngineError('diskFull', 'No space left'));
   const harness = await startSamplerHarness({
     wrapServices: (services) => ({ ...services, audioDecoder: { decodeToWav } }),
@@ -188,7 +188,7 @@ test('an import that would exceed 768 MB is refused', async () => {
   expect(harness.getProject().pads[0].sourceId).toBeNull();
 });
 
-test('CANCEL during an import leaves the pad empty and no file behind', async () => {
+test('CANCEL during an import leaves the pad empty and deletes its files', async () => {
   const harness = await startInterceptedHarness(() => harness.getPrompt().dismissAction.onPress());
 
   await harness.importFile(0, 'tone.wav', TONE_WAV);

@@ -27,7 +27,7 @@ async function decodeFile(
   decodedPath: string,
   signal: AbortSignal,
 ): Promise<void> {
-  // One second more than is shown tells a longer file from one of exactly that length.
+  // One second more than is shown distinguishes a longer file from one of exactly that length.
   const decoding = services.audioDecoder
     .decodeToWav(path, decodedPath, MAX_SHOWN_SECONDS + 1)
     .catch((error: unknown) => {

@@ -52,7 +52,7 @@ test('an early hit does not sound twice in the pass that records it', async () =
   ]);
 });
 
-test('a hit is recorded where the player heard the beat', async () => {
+test('a hit is recorded at the audible position', async () => {
   const harness = await startRecording({ outputLatencyFrames: SIXTEENTH_FRAMES });
 
   await harness.tapPadAt(3 * SIXTEENTH_FRAMES);

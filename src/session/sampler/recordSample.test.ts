@@ -43,7 +43,7 @@ test("leading silence is skipped by the pad's start and stays in the file", asyn
   expect(harness.getProject().sources[0].audioFile.frameCount).toBeGreaterThanOrEqual(48_000);
 });
 
-test('a recording ends by itself after 60 s and is kept', async () => {
+test('a recording ends by itself after 60 s and is stored', async () => {
   const harness = await startSamplerHarness({ recordsOutput: false, blockSize: 800 });
   await startRecording(harness);
 
@@ -74,7 +74,7 @@ test('DISCARD leaves the pad empty', async () => {
   expect([harness.getProject().sources, harness.getPrompt()]).toEqual([[], undefined]);
 });
 
-test('the first recording asks for the microphone', async () => {
+test('the first recording requests the microphone permission', async () => {
   const harness = await startSamplerHarness({ system: { permission: 'undetermined' } });
 
   await startRecording(harness);

@@ -14,7 +14,7 @@ export type Selection = StoreApi<SelectionState> & {
 
 /**
  * The pad of a new source, or another slice of the source that the selected pad has lost. Null
- * leaves the selection alone.
+ * means no change of selection.
  */
 function findPadToSelect(
   project: Project,

@@ -20,7 +20,7 @@ type PlayheadProps = TimeAxis & {
   maxSeconds: number;
 };
 
-/** Follows the position that is heard, without a React render. */
+/** Follows the audible position, without a React render. */
 function Playhead(props: PlayheadProps): ReactElement {
   const { snapshotIndex, rate, minSeconds, maxSeconds, startSeconds, pointsPerSecond, width } =
     props;

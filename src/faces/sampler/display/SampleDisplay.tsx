@@ -32,7 +32,7 @@ function DisplayBody(size: Size): ReactElement {
     const model = getDisplayModel(project, padIndex, preview, chopper.getState().draft !== null);
     return { sourceId: source.id, audioFile: source.audioFile, model };
   });
-  // Deferred, so that a roll across the pads is not held up by drawing each one.
+  // Deferred, so that a roll across the pads starts without a prompt by drawing each one.
   const shown = useDeferredValue(selected);
   const status = useAudioStatus(shown?.audioFile.id ?? null);
   const peaks = useStore(analysis, (state) => state[shown?.sourceId ?? '']?.peaks);

@@ -14,7 +14,7 @@ export type DisplayModel = {
   padIndex: number;
   slices: DisplaySlice[];
   brackets: SampleRegion;
-  /** True when the brackets belong to the chop draft and leave the pads alone. */
+  /** True when the brackets belong to the chop draft and do not change the pads. */
   hasDraftBrackets: boolean;
   /** Where CHOP would cut a source that is not chopped, shown before any chop control is touched. */
   hintMarkers: readonly number[];

@@ -27,7 +27,7 @@ const DRAG_ACTIVATION_DISTANCE = 6;
 const DOUBLE_TAP_MAX_DISTANCE = 12;
 const DOUBLE_TAP_ZOOM_FACTOR = 6;
 
-/** Drags a handle or scrolls, pinches to zoom, taps to hear a slice, double taps to zoom in or out. */
+/** Drags a handle or scrolls, pinches to zoom, taps to play a slice, double taps to zoom in or out. */
 export function useWaveformGesture(surface: WaveformSurface): ComposedGesture {
   const { model, handles, viewportControl, isZoomed, width, height, inset } = surface;
   const { viewport, pinchGesture } = viewportControl;

@@ -19,7 +19,7 @@ const UNSELECTED_COLOR = '#6f685e';
 const BUTTON_STEP_SECONDS = 1;
 const SCREEN_READER_STEP_SECONDS = 10;
 
-/** The waveform of a long file, with the part that will be kept. */
+/** The waveform of a long file, with the selected excerpt. */
 export function ExcerptView({ picker, color }: ExcerptViewProps): ReactElement {
   const { startSeconds, isListening } = useStore(picker);
   const [width, handleLayout] = useContentWidth();
