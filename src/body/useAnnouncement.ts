@@ -7,7 +7,7 @@ import { useSession } from '../session/react/hooks';
 export function useAnnouncement(text: string): void {
   const { takes } = useSession();
   useEffect(() => {
-    if (takes.getState().activeTakeIds.length > 0) return;
+    if (takes.hasActiveTake()) return;
     AccessibilityInfo.announceForAccessibility(text);
   }, [takes, text]);
 }

@@ -2,9 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { getGradientTexture } from './materials';
 import { formatValueWithUnit } from './parameter';
 import { Text } from './Text';
-import { getGradientTexture, TextureFill } from './TextureFill';
+import { TextureFill } from './TextureFill';
 import { colors, DISABLED_OPACITY, MIN_TOUCH_SIZE, shadows } from './theme';
 import { useAdjustable, type AdjustableProps } from './useAdjustable';
 import { ValueReadout } from './ValueReadout';

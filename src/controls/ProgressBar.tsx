@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { clampToRange } from '../domain/limits';
+import { clampToUnit } from '../domain/limits';
 import { colors } from './theme';
 
 type ProgressBarProps = {
@@ -19,7 +19,7 @@ export function ProgressBar({
   progress,
   color = colors.accent,
 }: ProgressBarProps): ReactElement {
-  const fraction = clampToRange(progress, { min: 0, max: 1 });
+  const fraction = clampToUnit(progress);
   const litCount = Math.round(fraction * SEGMENT_COUNT);
   return (
     <View

@@ -3,8 +3,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useControlHost } from './ControlHost';
 import { KEY_COLORS } from './keyFinishes';
+import { getGradientTexture } from './materials';
 import { Text } from './Text';
-import { getGradientTexture, TextureFill } from './TextureFill';
+import { TextureFill } from './TextureFill';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, shadows } from './theme';
 import { Touchable } from './Touchable';
 

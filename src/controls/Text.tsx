@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, View, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { colors, fonts } from './theme';
 
@@ -63,20 +63,6 @@ export function Text({
   );
 }
 
-/** A section heading followed by a hairline. */
-export function SectionRule({ title }: { title: string }): ReactElement {
-  return (
-    <View style={styles.section}>
-      <Text variant="label" role="heading">
-        {title}
-      </Text>
-      <View style={styles.rule} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   text: { color: colors.text, includeFontPadding: false, userSelect: 'none' },
-  section: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  rule: { flex: 1, height: 1, backgroundColor: colors.rule },
 });

@@ -1,13 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Image, StyleSheet, type ImageStyle, type StyleProp } from 'react-native';
 
-import {
-  createFillPaint,
-  createLinearShader,
-  getTexture,
-  type GradientStops,
-  type Texture,
-} from './texture';
+import type { Texture } from './texture';
 
 type TextureImageProps = { texture: Texture; style: StyleProp<ImageStyle> };
 
@@ -25,20 +19,6 @@ export const TextureFill = memo(function TextureFill({
 }: TextureFillProps): ReactElement {
   return <TextureImage texture={texture} style={[styles.fill, { borderRadius }]} />;
 });
-
-const GRADIENT_SIZE = 64;
-
-/** A top-to-bottom gradient; `slant` is its horizontal travel as a fraction of the width. */
-export function getGradientTexture(stops: GradientStops, slant = 0): Texture {
-  const start = { x: (GRADIENT_SIZE * (1 - slant)) / 2, y: 0 };
-  const end = { x: (GRADIENT_SIZE * (1 + slant)) / 2, y: GRADIENT_SIZE };
-  return getTexture(`gradient ${stops.colors} ${stops.positions} ${slant}`, {
-    width: GRADIENT_SIZE,
-    height: GRADIENT_SIZE,
-    scale: 1,
-    draw: (canvas) => canvas.drawPaint(createFillPaint(createLinearShader(start, end, stops))),
-  });
-}
 
 const styles = StyleSheet.create({
   fill: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },

@@ -1,6 +1,6 @@
 import type { KeycapFinish } from './Keycap';
+import { getGradientTexture } from './materials';
 import type { GradientStops } from './texture';
-import { getGradientTexture } from './TextureFill';
 import { colors } from './theme';
 
 export type KeyVariant = 'light' | 'shaded' | 'dark' | 'accent';

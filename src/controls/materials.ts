@@ -7,6 +7,7 @@ import {
   createStrokePaint,
   createSweepShader,
   getTexture,
+  type GradientStops,
   type Texture,
 } from './texture';
 
@@ -130,5 +131,19 @@ export function getGrilleTexture(columnCount: number, rowCount: number): Texture
         canvas.drawCircle(x, y, 1.7, holePaint);
       }
     },
+  });
+}
+
+const GRADIENT_SIZE = 64;
+
+/** A top-to-bottom gradient; `slant` is its horizontal travel as a fraction of the width. */
+export function getGradientTexture(stops: GradientStops, slant = 0): Texture {
+  const start = { x: (GRADIENT_SIZE * (1 - slant)) / 2, y: 0 };
+  const end = { x: (GRADIENT_SIZE * (1 + slant)) / 2, y: GRADIENT_SIZE };
+  return getTexture(`gradient ${stops.colors} ${stops.positions} ${slant}`, {
+    width: GRADIENT_SIZE,
+    height: GRADIENT_SIZE,
+    scale: 1,
+    draw: (canvas) => canvas.drawPaint(createFillPaint(createLinearShader(start, end, stops))),
   });
 }

@@ -1,4 +1,4 @@
-import { clampToRange, GAIN_RANGE_DB, type Range } from '../domain/limits';
+import { clampToRange, clampToUnit, GAIN_RANGE_DB, type Range } from '../domain/limits';
 
 /** Describes the value behind a knob or a fader. Declare each one as a module constant. */
 export type Parameter = {
@@ -47,7 +47,7 @@ export function convertValueToPosition(parameter: Parameter, value: number): num
 
 export function convertPositionToValue(parameter: Parameter, position: number): number {
   const { range, values, taperExponent = 1, dragStep = parameter.step } = parameter;
-  const clampedPosition = clampToRange(position, { min: 0, max: 1 });
+  const clampedPosition = clampToUnit(position);
   if (values) return values[Math.round(clampedPosition * (values.length - 1))];
   const value = range.min + (range.max - range.min) * clampedPosition ** taperExponent;
   return constrainValue(parameter, Math.round(value / dragStep) * dragStep);
@@ -105,5 +105,5 @@ const FULL_DRAG_SPEED = 260;
 /** The factor on a drag's distance at `speed` points per second: slow drags are finer. */
 export function getDragGain(speed: number): number {
   const amount = (speed - FINE_DRAG_SPEED) / (FULL_DRAG_SPEED - FINE_DRAG_SPEED);
-  return FINE_DRAG_GAIN + (1 - FINE_DRAG_GAIN) * clampToRange(amount, { min: 0, max: 1 });
+  return FINE_DRAG_GAIN + (1 - FINE_DRAG_GAIN) * clampToUnit(amount);
 }

@@ -2,7 +2,7 @@ import { use, useEffect, useMemo, useRef, useState } from 'react';
 import type { AccessibilityActionEvent, ViewProps } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
-import { clampToRange } from '../domain/limits';
+import { clampToUnit } from '../domain/limits';
 import { useControlHost } from './ControlHost';
 import { FocusableContext } from './faceContext';
 import {
@@ -81,7 +81,7 @@ export function useAdjustable(props: AdjustableProps, travel: number): Adjustabl
     if (drag === null || disabledReason) return;
     const gain = getDragGain(Math.hypot(event.velocityX, event.velocityY));
     const positionChange = ((event.changeX - event.changeY) * gain) / travel;
-    drag.position = clampToRange(drag.position + positionChange, { min: 0, max: 1 });
+    drag.position = clampToUnit(drag.position + positionChange);
     const newValue = convertPositionToValue(parameter, drag.position);
     if (newValue === drag.value) return;
     onChange?.(newValue);

@@ -5,6 +5,7 @@ export const PADS_PER_BANK = 8;
 export const PAD_COUNT = 2 * PADS_PER_BANK;
 export const PALETTE_SIZE = 8;
 
+export const UNIT_RANGE: Range = { min: 0, max: 1 };
 export const BPM_RANGE: Range = { min: 40, max: 240 };
 /** The minimum is silence. */
 export const GAIN_RANGE_DB: Range = { min: -60, max: 6 };
@@ -24,4 +25,9 @@ export const LOW_STORAGE_BYTES = 100 * BYTES_PER_MEGABYTE;
 export function clampToRange(value: number, range: Range): number {
   'worklet';
   return Math.min(range.max, Math.max(range.min, value));
+}
+
+export function clampToUnit(value: number): number {
+  'worklet';
+  return Math.min(1, Math.max(0, value));
 }

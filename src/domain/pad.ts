@@ -9,6 +9,7 @@ import {
   PADS_PER_BANK,
   PITCH_RANGE_SEMITONES,
   type Range,
+  UNIT_RANGE,
 } from './limits';
 import {
   createEmptyPad,
@@ -32,7 +33,7 @@ export const PAD_SETTING_RANGES = {
   gainDb: GAIN_RANGE_DB,
   attackMs: ENVELOPE_RANGE_MS,
   decayMs: ENVELOPE_RANGE_MS,
-  sustain: { min: 0, max: 1 },
+  sustain: UNIT_RANGE,
   releaseMs: ENVELOPE_RANGE_MS,
 } satisfies Partial<Record<keyof PadSettings, Range>>;
 

@@ -12,7 +12,7 @@ import { createTempo, type Tempo } from './looper/tempo';
 import { createTransport, type Transport } from './looper/transport';
 import { createSampler, type Sampler } from './sampler/createSampler';
 import { createSessionCore, type SessionCore } from './sessionCore';
-import { createTakes, type Takes } from './takes';
+import { createTakes, type Takes } from './takes/createTakes';
 import { createTutorial, type Tutorial } from './tutorial';
 
 export type Session = SessionCore & {

@@ -1,5 +1,5 @@
 import type { SessionCore } from './sessionCore';
-import type { Takes } from './takes';
+import type { Takes } from './takes/createTakes';
 
 export type History = {
   /** During a take, discards that take and nothing else. */
@@ -16,7 +16,7 @@ export function createHistory({ projectStore }: SessionCore, takes: Takes): Hist
       else projectStore.undoEdit();
     },
     redo() {
-      if (takes.getState().activeTakeIds.length === 0) projectStore.redoEdit();
+      if (!takes.hasActiveTake()) projectStore.redoEdit();
     },
   };
 }

@@ -7,7 +7,7 @@ import type { Library } from './library/createLibrary';
 import type { FaceId } from './navigation';
 import type { EditHistory } from './projectStore';
 import type { SessionCore } from './sessionCore';
-import type { Takes } from './takes';
+import type { Takes } from './takes/createTakes';
 
 export const TUTORIAL_STEPS = [
   { id: 'startClick', faceId: 'perform' },

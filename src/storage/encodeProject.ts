@@ -7,14 +7,18 @@ import { getUniqueAudioFiles, type Loop, type Project } from '../domain/project'
 import type { Thumbnail } from '../domain/thumbnail';
 import { getAudioFilePath } from './paths';
 import {
+  type AudioFileFields,
   audioFilesTable,
   clickPatternsTable,
+  type LoopFields,
+  type LoopTrackFields,
   loopTracksTable,
+  type PadFields,
   padPatternsTable,
   padsTable,
   projectsTable,
+  type SampleSourceFields,
   sampleSourcesTable,
-  type LoopFields,
 } from './schema';
 import type { Table } from './table';
 
@@ -40,16 +44,16 @@ function getLoopFields({ layers, ...loop }: Loop, ticksPerBar: number): LoopFiel
   };
 }
 
-function getTrackFields(project: Project) {
+function getTrackFields(project: Project): LoopTrackFields[] {
   const { ticksPerBar } = getMeter(project.timeSignature);
   return project.tracks.map(({ loop, ...track }, trackIndex) => {
-    if (!loop) return { ...track, trackIndex, state: 'empty' } as const;
+    if (!loop) return { ...track, trackIndex, state: 'empty' };
     const state = track.isMuted ? 'muted' : 'playing';
-    return { ...track, ...getLoopFields(loop, ticksPerBar), trackIndex, state } as const;
+    return { ...track, ...getLoopFields(loop, ticksPerBar), trackIndex, state };
   });
 }
 
-function getSourceFields({ sources }: Project) {
+function getSourceFields({ sources }: Project): SampleSourceFields[] {
   return sources.map(({ id, audioFile, ...source }, sourceIndex) => ({
     ...source,
     sourceIndex,
@@ -58,16 +62,16 @@ function getSourceFields({ sources }: Project) {
   }));
 }
 
-function getPadFields({ pads }: Project) {
+function getPadFields({ pads }: Project): PadFields[] {
   return pads.map(({ settings, ...pad }, padIndex) => ({
     ...pad,
     ...settings,
-    bank: padIndex < PADS_PER_BANK ? ('A' as const) : ('B' as const),
+    bank: padIndex < PADS_PER_BANK ? 'A' : 'B',
     slot: padIndex % PADS_PER_BANK,
   }));
 }
 
-function getAudioFileFields(project: Project) {
+function getAudioFileFields(project: Project): AudioFileFields[] {
   return getUniqueAudioFiles([project]).map((audioFile) => ({
     audioFileId: audioFile.id,
     path: getAudioFilePath(project.id, audioFile.id),

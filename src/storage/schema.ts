@@ -59,11 +59,10 @@ export type LoopFields = Omit<Loop, 'layers'> & {
   lengthBars: number;
 };
 
-type LoopTrackFields = ChildFields &
-  Omit<LoopTrack, 'loop'> &
+export type LoopTrackFields = Omit<LoopTrack, 'loop'> &
   Partial<Nullable<LoopFields>> & { trackIndex: number; state: 'empty' | 'playing' | 'muted' };
 
-export const loopTracksTable = defineTable<LoopTrackFields>('loop_tracks', {
+export const loopTracksTable = defineTable<ChildFields & LoopTrackFields>('loop_tracks', {
   projectId: 'string',
   trackIndex: 'number',
   state: 'string',
@@ -87,14 +86,13 @@ export const clickPatternsTable = defineTable<ChildFields & ClickPattern & { ste
   { projectId: 'string', steps: 'number', kick: 'json', snare: 'json', hat: 'json' },
 );
 
-type SampleSourceFields = ChildFields &
-  Omit<SampleSource, 'id' | 'audioFile'> & {
-    sourceIndex: number;
-    sourceId: string;
-    audioFileId: string;
-  };
+export type SampleSourceFields = Omit<SampleSource, 'id' | 'audioFile'> & {
+  sourceIndex: number;
+  sourceId: string;
+  audioFileId: string;
+};
 
-export const sampleSourcesTable = defineTable<SampleSourceFields>('sample_sources', {
+export const sampleSourcesTable = defineTable<ChildFields & SampleSourceFields>('sample_sources', {
   projectId: 'string',
   sourceIndex: 'number',
   sourceId: 'string',
@@ -107,11 +105,9 @@ export const sampleSourcesTable = defineTable<SampleSourceFields>('sample_source
   sensitivity: 'number',
 });
 
-type PadFields = ChildFields &
-  Omit<Pad, 'settings'> &
-  PadSettings & { bank: 'A' | 'B'; slot: number };
+export type PadFields = Omit<Pad, 'settings'> & PadSettings & { bank: 'A' | 'B'; slot: number };
 
-export const padsTable = defineTable<PadFields>('pads', {
+export const padsTable = defineTable<ChildFields & PadFields>('pads', {
   projectId: 'string',
   bank: 'string',
   slot: 'number',
@@ -140,7 +136,7 @@ export const padPatternsTable = defineTable<ChildFields & PadPattern>('pad_patte
   hits: 'json',
 });
 
-type AudioFileFields = ChildFields & {
+export type AudioFileFields = {
   /** Unique only within the project; a copy of a project keeps these IDs. */
   audioFileId: string;
   path: string;
@@ -150,7 +146,7 @@ type AudioFileFields = ChildFields & {
   durationSec: number;
 };
 
-export const audioFilesTable = defineTable<AudioFileFields>('audio_files', {
+export const audioFilesTable = defineTable<ChildFields & AudioFileFields>('audio_files', {
   projectId: 'string',
   audioFileId: 'string',
   path: 'string',

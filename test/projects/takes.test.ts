@@ -24,7 +24,7 @@ const SAMPLE_RATE = 48_000;
 const LOW_FREE_BYTE_COUNT = 99_000_000;
 
 const getLoop = (harness) => harness.getProject().tracks[0].loop;
-const isTakeActive = (harness) => harness.session.takes.getState().activeTakeIds.length > 0;
+const isTakeActive = (harness) => harness.session.takes.hasActiveTake();
 const hasManifest = (harness) => listProjectFiles(harness).some((name) => name.endsWith('.json'));
 
 /** Leaves a free take of a 440 Hz tone running. */

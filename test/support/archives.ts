@@ -24,3 +24,10 @@ export async function restoreBackup(harness, bytes) {
   harness.addFileToPick('backup.zip', bytes);
   await harness.finishTask(harness.session.library.restoreProject());
 }
+
+/** Returns the file that the export shares. */
+export async function exportFile(harness, kind, repeatCount = 1) {
+  harness.session.navigation.goToFace('projects');
+  await harness.finishTask(harness.session.library.exportProject(kind, repeatCount));
+  return harness.sharedFiles.at(-1);
+}

@@ -1,17 +1,7 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import {
-  colors,
-  createFillPaint,
-  createRadialShader,
-  getDiscTexture,
-  Icon,
-  Text,
-  TextureFill,
-  TextureImage,
-  type Texture,
-} from '../../controls';
+import { colors, Icon, Text, TextureImage } from '../../controls';
 import type { FaceId } from '../../session/navigation';
 import type { BodyLayout } from '../bodyLayout';
 import { FACE_NAMES } from '../faceNames';
@@ -19,14 +9,6 @@ import { EDGES, type Edge, type Neighbors } from '../rotation/faceGraph';
 import { getWoodBoards } from './woodTexture';
 
 const ENGRAVING_LENGTH = 200;
-const FOOT_SIZE = 19;
-const FOOT_INSET = 6;
-const FOOT_POSITIONS = [
-  { top: FOOT_INSET, left: FOOT_INSET },
-  { top: FOOT_INSET, right: FOOT_INSET },
-  { bottom: FOOT_INSET, left: FOOT_INSET },
-  { bottom: FOOT_INSET, right: FOOT_INSET },
-];
 
 type WoodFrameProps = { layout: BodyLayout; neighbors?: Neighbors };
 
@@ -79,22 +61,6 @@ function Engraving({ edge, faceId, layout }: EngravingProps): ReactElement {
   );
 }
 
-function getFootTexture(): Texture {
-  return getDiscTexture('foot', FOOT_SIZE, (canvas) => {
-    const dome = createRadialShader({ x: -0.2, y: -0.4 }, 1.6, { colors: ['#47433f', '#111111'] });
-    canvas.drawCircle(0, 0, 1, createFillPaint(dome));
-  });
-}
-
-/** The rubber feet on the underside of the box. */
-export function Feet(): ReactElement[] {
-  return FOOT_POSITIONS.map((position, index) => (
-    <View key={index} style={[styles.foot, position]}>
-      <TextureFill texture={getFootTexture()} />
-    </View>
-  ));
-}
-
 const styles = StyleSheet.create({
   frame: { position: 'absolute', inset: 0, backgroundColor: '#6e4326' },
   engraving: {
@@ -111,13 +77,5 @@ const styles = StyleSheet.create({
     textShadowColor: '#000000aa',
     textShadowOffset: { width: 0, height: -1 },
     textShadowRadius: 0.5,
-  },
-  foot: {
-    position: 'absolute',
-    width: FOOT_SIZE,
-    height: FOOT_SIZE,
-    borderRadius: FOOT_SIZE / 2,
-    backgroundColor: '#222222',
-    boxShadow: '0 2px 3px #000000',
   },
 });

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { HighlightTarget, Touchable, usePressAmount } from '../../controls';
+import { HighlightTarget, PressGlow, Touchable } from '../../controls';
+import { clampToUnit } from '../../domain/limits';
 import type { FaceId } from '../../session/navigation';
 import type { BodyLayout } from '../bodyLayout';
 import { FACE_NAMES } from '../faceNames';
 import type { Edge, Neighbors } from './faceGraph';
 import {
-  clampProgress,
   convertDragToProgress,
   getDraggedEdge,
   isVerticalEdge,
@@ -53,7 +53,7 @@ function useTurnGesture(props: EdgeHandleProps): PanGesture {
       const { x, y } = origin.get();
       const translation = isVertical.get() ? event.absoluteY - y : event.absoluteX - x;
       const edge = getDraggedEdge(isVertical.get(), translation);
-      progress.set(clampProgress(convertDragToProgress(edge, translation, size)));
+      progress.set(clampToUnit(convertDragToProgress(edge, translation, size)));
       turn.set({ fromFaceId: faceId, toFaceId: neighbors[edge] ?? null, edge });
     })
     .onEnd((event, isSuccessful) => {
@@ -100,19 +100,13 @@ export function EdgeHandle(props: EdgeHandleProps): ReactElement {
               name={`edge.${edge}`}
               style={[styles.positioned, woodFrame, { [edge]: OUTER_SLOP + 2 }]}
             >
-              <PressGlow />
+              <PressGlow style={styles.glow} />
             </HighlightTarget>
           </Touchable>
         )}
       </View>
     </GestureDetector>
   );
-}
-
-function PressGlow(): ReactElement {
-  const pressAmount = usePressAmount();
-  const glowStyle = useAnimatedStyle(() => ({ opacity: pressAmount?.value ?? 0 }));
-  return <Animated.View style={[styles.glow, glowStyle]} />;
 }
 
 const styles = StyleSheet.create({

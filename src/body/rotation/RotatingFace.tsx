@@ -3,9 +3,10 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { FaceVisibilityContext, FocusableContext, useAnimatedState } from '../../controls';
+import { clampToUnit } from '../../domain/limits';
 import type { FaceId } from '../../session/navigation';
 import type { Size } from '../bodyLayout';
-import { clampProgress, getFaceAngle, isVerticalEdge, projectFace } from './geometry';
+import { getFaceAngle, isVerticalEdge, projectFace } from './geometry';
 import type { Rotation } from './useRotation';
 
 type RotatingFaceProps = {
@@ -54,7 +55,7 @@ export function RotatingFace(props: RotatingFaceProps): ReactElement {
       return createOuterStyle(0, HIDDEN_OFFSET, 0);
     }
     if (isMotionReduced) {
-      return createOuterStyle(clampProgress(2 - Math.abs(angle.value) / (Math.PI / 4)), 0, 0);
+      return createOuterStyle(clampToUnit(2 - Math.abs(angle.value) / (Math.PI / 4)), 0, 0);
     }
     const { offset, scaleAlong, scaleAcross } = projection.value;
     return isVertical.value
@@ -68,7 +69,7 @@ export function RotatingFace(props: RotatingFaceProps): ReactElement {
       { rotateY: `${isVertical.value ? 0 : shownAngle.value}rad` },
     ],
   }));
-  const sharpness = useDerivedValue(() => clampProgress(Math.abs(shownAngle.value) / CORNER_ANGLE));
+  const sharpness = useDerivedValue(() => clampToUnit(Math.abs(shownAngle.value) / CORNER_ANGLE));
   const cornerStyle = useAnimatedStyle(() => ({
     borderRadius: CORNER_RADIUS + (TURNED_CORNER_RADIUS - CORNER_RADIUS) * sharpness.value,
   }));

@@ -1,4 +1,3 @@
-import { clampToRange } from '../../domain/limits';
 import type { FaceId } from '../../session/navigation';
 import type { Size } from '../bodyLayout';
 import type { Edge } from './faceGraph';
@@ -71,11 +70,6 @@ export function convertDragToProgress(edge: Edge, translation: number, size: Siz
     ? size.height * DRAG_LENGTH_RATIO.vertical
     : size.width * DRAG_LENGTH_RATIO.horizontal;
   return (edge === 'top' || edge === 'left' ? translation : -translation) / length;
-}
-
-export function clampProgress(progress: number): number {
-  'worklet';
-  return clampToRange(progress, { min: 0, max: 1 });
 }
 
 /** `velocity` is in turns per second, so that a flick completes a turn from any position. */

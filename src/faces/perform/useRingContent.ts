@@ -7,6 +7,7 @@ import {
 } from 'react-native-reanimated';
 
 import { SnapshotIndex, TAKE_PEAK_COUNT } from '../../../modules/audio-engine/src';
+import { clampToUnit } from '../../domain/limits';
 import { getLoopAudioId } from '../../domain/loop';
 import { convertTicksToSeconds, type Meter } from '../../domain/musicalTime';
 import type { Loop } from '../../domain/project';
@@ -84,7 +85,7 @@ export function useRingContent(source: RingSource): RingContent {
     const timing = takeTiming.value;
     if (!isRecording || !timing) return loopProgress.value;
     const fraction = (timing.audibleTick - timing.startTick) / getTakeSpanTicks(timing, meter);
-    return Math.min(1, Math.max(0, fraction));
+    return clampToUnit(fraction);
   });
   return { peaks, progress };
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Button, colors, Knob, Selector, useFaceLayout, type Parameter } from '../../controls';
 import { GRID_DIVISIONS } from '../../domain/chopMarkers';
 import { formatCount } from '../../domain/formatting';
+import { UNIT_RANGE } from '../../domain/limits';
 import { DEFAULT_GRID_DIVISIONS, DEFAULT_ONSET_SENSITIVITY } from '../../domain/pad';
 import { CHOP_MODES } from '../../domain/project';
 import { useSession } from '../../session/react/hooks';
@@ -22,7 +23,7 @@ const GRID_PARAMETER: Parameter = {
 };
 
 const SENSITIVITY_PARAMETER: Parameter = {
-  range: { min: 0, max: 1 },
+  range: UNIT_RANGE,
   step: 0.01,
   defaultValue: DEFAULT_ONSET_SENSITIVITY,
   formatValue: (sensitivity) => sensitivity.toFixed(2),

@@ -1,5 +1,5 @@
 import type { SessionCore } from '../sessionCore';
-import type { Takes } from '../takes';
+import type { Takes } from '../takes/createTakes';
 import type { Device } from './createDevice';
 
 const POLL_INTERVAL_MS = 250;
@@ -14,7 +14,7 @@ export function pollInBackground(core: SessionCore, device: Device, takes: Takes
 
   function isPollingNeeded(): boolean {
     if (closeSignal.aborted || device.getState().isForeground) return false;
-    return takes.getState().activeTakeIds.length > 0 || engine.hasPendingJobs();
+    return takes.hasActiveTake() || engine.hasPendingJobs();
   }
 
   async function pollUntilIdle(): Promise<void> {

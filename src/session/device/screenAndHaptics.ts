@@ -1,15 +1,11 @@
 import type { Services } from '../../services';
 import type { SessionCore } from '../sessionCore';
-import type { Takes } from '../takes';
-
-function isTakeActive(takes: Takes): boolean {
-  return takes.getState().activeTakeIds.length > 0;
-}
+import type { Takes } from '../takes/createTakes';
 
 /** Returns a `triggerHaptic` that is silent during a take, which would record the vibration. */
 export function createHapticPlayer(services: Services, takes: Takes): Services['triggerHaptic'] {
   return () => {
-    if (!isTakeActive(takes)) services.triggerHaptic();
+    if (!takes.hasActiveTake()) services.triggerHaptic();
   };
 }
 
@@ -19,7 +15,7 @@ export function keepAwakeWhilePlaying({ services, engine }: SessionCore, takes: 
   let wasAwake = false;
 
   function updateKeepAwake(): void {
-    const isAwake = isPlaying || isTakeActive(takes);
+    const isAwake = isPlaying || takes.hasActiveTake();
     if (isAwake !== wasAwake) services.setKeepAwake(isAwake);
     wasAwake = isAwake;
   }

@@ -7,7 +7,7 @@ import type { Repository } from '../../storage/repository';
 import type { Device } from '../device/createDevice';
 import type { PromptText } from '../prompts';
 import type { SessionCore } from '../sessionCore';
-import type { Takes } from '../takes';
+import type { Takes } from '../takes/createTakes';
 import type { Autosave } from './autosave';
 import { describeError } from './describeError';
 import type { LibraryStore } from './libraryStore';

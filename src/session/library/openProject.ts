@@ -33,7 +33,7 @@ async function saveBeforeSwitch({
     do {
       await takes.finishAllTakes();
       await autosave.saveNow();
-    } while (autosave.hasUnsavedChanges() || takes.getState().activeTakeIds.length > 0);
+    } while (autosave.hasUnsavedChanges() || takes.hasActiveTake());
     return true;
   } catch (error) {
     if (!autosave.hasUnsavedChanges() || !autosave.getOpenProject()?.isListed) return true;

@@ -66,7 +66,7 @@ function fitTempoToLoop(context: LooperContext, trackIndex: number): void {
   const fit = loop && findTempoFit(projectStore.getProject(), loop);
   if (!fit) return;
   if (tempo.isChanging()) return services.showToast(TEMPO_CHANGING_MESSAGE, 'notice');
-  if (takes.getState().activeTakeIds.length > 0) {
+  if (takes.hasActiveTake()) {
     return services.showToast(TEMPO_LOCKED_MESSAGE, 'notice');
   }
   engineSync.runWithLeadingCommand({ type: 'alignTransportToLoop', trackIndex }, () =>

@@ -1,7 +1,7 @@
 import type { Loop } from '../../domain/project';
 import type { Device } from '../device/createDevice';
 import type { SessionCore } from '../sessionCore';
-import type { Takes } from '../takes';
+import type { Takes } from '../takes/createTakes';
 import type { Tempo } from './tempo';
 import type { Transport } from './transport';
 

@@ -113,7 +113,10 @@ test('starts at the first loop after Stop', async () => {
 test.each([
   [
     'cleared',
-    (harness) => (harness.sendToTrack(0, 'clearRequested'), harness.answerPrompt('CLEAR')),
+    (harness) => {
+      harness.sendToTrack(0, 'clearRequested');
+      return harness.answerPrompt('CLEAR');
+    },
   ],
   ['undone', (harness) => harness.session.history.undo()],
 ])('a new loop plays and sets the base cycle after the first is %s', async (_, removeLoop) => {

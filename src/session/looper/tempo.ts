@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { hasLoops } from '../../domain/loop';
 import { getTappedBpm, normalizeBpm, setBpm, TAP_TIMEOUT_MS } from '../../domain/tempo';
 import type { SessionCore } from '../sessionCore';
-import type { Takes } from '../takes';
+import type { Takes } from '../takes/createTakes';
 import { changeTempoWithLoops } from './tempoChange';
 
 export const TEMPO_LOCKED_MESSAGE = 'Tempo and signature are locked during a take';
@@ -34,7 +34,7 @@ export function createTempo(core: SessionCore, takes: Takes): Tempo {
   let tapTimesMs: number[] = [];
   let tapTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const isLocked = (): boolean => isPromptOpen || takes.getState().activeTakeIds.length > 0;
+  const isLocked = (): boolean => isPromptOpen || takes.hasActiveTake();
 
   function resetTaps(): void {
     clearTimeout(tapTimer);

@@ -1,6 +1,6 @@
 import type { Device } from '../device/createDevice';
 import type { SessionCore } from '../sessionCore';
-import type { Takes } from '../takes';
+import type { Takes } from '../takes/createTakes';
 import { createAnalysis, type Analysis } from './analysis';
 import { createChopper, type Chopper } from './chopper';
 import { createPadEditor, type PadEditor } from './padEditor';

@@ -1,7 +1,7 @@
 import { MAX_SAMPLE_SECONDS } from '../../domain/limits';
 import type { Device } from '../device/createDevice';
 import type { SessionCore } from '../sessionCore';
-import type { Takes } from '../takes';
+import type { Takes } from '../takes/createTakes';
 import { importSample } from './importSample';
 import { getAvailableSeconds, PROJECT_FULL_TEXT, type SamplingRequest } from './samplingRequest';
 
@@ -30,7 +30,7 @@ async function showMicrophoneLockedPrompt(
 function startTake({ core, device, takes }: RecordingDependencies, request: SamplingRequest): void {
   const { engine, prompts, services } = core;
   if (request.signal.aborted) return;
-  if (takes.getState().activeTakeIds.length > 0) {
+  if (takes.hasActiveTake()) {
     return services.showToast('Finish recording the loop first', 'notice');
   }
   const availableSeconds = getAvailableSeconds(

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { colors, palette, Text, Touchable, usePressAmount } from '../../../controls';
+import { colors, palette, PressGlow, Text, Touchable } from '../../../controls';
 import { formatCount } from '../../../domain/formatting';
 import { getPadName, getSourceName } from '../../../domain/pad';
 import { findPadSource, type Project } from '../../../domain/project';
@@ -79,7 +78,9 @@ function DisplayTitle(): ReactElement {
 
 function EraseButton(): ReactElement | null {
   const { projectStore, sampler } = useSession();
-  const canErase = useSamplerValue((...selected) => getEraseChoices(...selected).length > 0);
+  const canErase = useSamplerValue(
+    (project, padIndex) => getEraseChoices(project, padIndex).length > 0,
+  );
   if (!canErase) return null;
 
   function promptToErase(): void {
@@ -90,19 +91,13 @@ function EraseButton(): ReactElement | null {
   return (
     <Touchable label="ERASE" hitSlop={ERASE_HIT_SLOP} onPress={promptToErase} style={styles.erase}>
       <View style={styles.eraseOutline}>
-        <PressGlow />
+        <PressGlow style={styles.glow} />
         <Text variant="displayLabel" style={styles.eraseText}>
           ERASE
         </Text>
       </View>
     </Touchable>
   );
-}
-
-function PressGlow(): ReactElement {
-  const pressAmount = usePressAmount();
-  const glowStyle = useAnimatedStyle(() => ({ opacity: pressAmount?.value ?? 0 }));
-  return <Animated.View style={[styles.glow, glowStyle]} />;
 }
 
 const styles = StyleSheet.create({

@@ -38,9 +38,11 @@ function getSliceColor(slice: DisplaySlice | undefined): string {
 function fillRect(
   canvas: SkCanvas,
   color: string,
-  ...rect: [number, number, number, number]
+  x: number,
+  y: number,
+  width: number,
+  height: number,
 ): void {
-  const [x, y, width, height] = rect;
   canvas.drawRect({ x, y, width, height }, getPaint(color));
 }
 

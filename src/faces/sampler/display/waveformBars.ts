@@ -1,3 +1,4 @@
+import { clampToRange } from '../../../domain/limits';
 import { getSampleDisplayGain } from '../../waveform/displayGain';
 import { convertXToSample, type Viewport } from '../../waveform/viewport';
 
@@ -8,15 +9,8 @@ function getPeakBetween(span: PeakSpan, startSample: number, endSample: number):
   const peaksPerSample = span.peaks.length / (span.endSample - span.startSample);
   const startIndex = Math.round((startSample - span.startSample) * peaksPerSample);
   const endIndex = Math.round((endSample - span.startSample) * peaksPerSample);
-  let maximum = span.peaks[Math.min(Math.max(0, startIndex), span.peaks.length - 1)] ?? 0;
-  for (
-    let index = Math.max(0, startIndex);
-    index < Math.min(endIndex, span.peaks.length);
-    index++
-  ) {
-    maximum = Math.max(maximum, span.peaks[index]);
-  }
-  return maximum;
+  const firstIndex = clampToRange(startIndex, { min: 0, max: span.peaks.length - 1 });
+  return Math.max(0, ...span.peaks.slice(firstIndex, Math.max(firstIndex + 1, endIndex)));
 }
 
 /**

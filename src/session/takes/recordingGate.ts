@@ -1,7 +1,7 @@
 import type { Device } from '../device/createDevice';
 import type { SessionCore } from '../sessionCore';
-import type { Autosave } from './autosave';
-import { describeError } from './describeError';
+import type { Autosave } from '../library/autosave';
+import { describeError } from '../library/describeError';
 import { createStorageWarning } from './storageWarning';
 
 /** The checks that precede a take of any kind. */

@@ -1,24 +1,25 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { TakeDestination } from '../../modules/audio-engine/src';
-import { addTake, relocateTake } from '../domain/addTake';
-import { formatByteCount } from '../domain/formatting';
-import { MAX_LOADED_AUDIO_BYTES } from '../domain/limits';
-import { getLoopAudioId } from '../domain/loop';
-import type { Project } from '../domain/project';
-import { parseProject } from '../domain/projectSchema';
-import type { FinishedTake, TakeEndReason } from '../domain/take';
-import { getProjectDirectory, getTakeManifestPath } from '../storage/paths';
-import type { Device } from './device/createDevice';
-import type { Autosave } from './library/autosave';
-import { createRecordingGate, type RecordingGate } from './library/recordingGate';
-import type { SessionCore } from './sessionCore';
+import type { TakeDestination } from '../../../modules/audio-engine/src';
+import { addTake, relocateTake } from '../../domain/addTake';
+import { formatByteCount } from '../../domain/formatting';
+import { MAX_LOADED_AUDIO_BYTES } from '../../domain/limits';
+import { getLoopAudioId } from '../../domain/loop';
+import type { Project } from '../../domain/project';
+import { parseProject } from '../../domain/projectSchema';
+import type { FinishedTake, TakeEndReason } from '../../domain/take';
+import { getProjectDirectory, getTakeManifestPath } from '../../storage/paths';
+import type { Device } from '../device/createDevice';
+import type { Autosave } from '../library/autosave';
+import type { SessionCore } from '../sessionCore';
+import { createRecordingGate, type RecordingGate } from './recordingGate';
 
 /** Takes from `beginTake` until they are in the project or cancelled, oldest first. */
 export type TakesState = { activeTakeIds: readonly string[] };
 
 export type Takes = StoreApi<TakesState> &
   RecordingGate & {
+    hasActiveTake(): boolean;
     /** Registers a take, whose destination the caller must send to the engine. */
     beginTake(): TakeDestination;
     discardTake(takeId: string): void;
@@ -48,6 +49,7 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
   const gate = createRecordingGate(core, device, autosave);
 
   const isActive = (takeId: string): boolean => store.getState().activeTakeIds.includes(takeId);
+  const hasActiveTake = (): boolean => store.getState().activeTakeIds.length > 0;
 
   function deactivateTake(takeId: string): void {
     store.setState(({ activeTakeIds }) => ({
@@ -97,7 +99,7 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
     store.getState().activeTakeIds.forEach((takeId) => engine.endTake({ takeId }));
     return new Promise((resolve) => {
       const resolveWhenFinished = (): void => {
-        if (store.getState().activeTakeIds.length > 0) return;
+        if (hasActiveTake()) return;
         unsubscribe();
         resolve();
       };
@@ -121,6 +123,7 @@ export function createTakes(core: SessionCore, device: Device, autosave: Autosav
   return {
     ...store,
     ...gate,
+    hasActiveTake,
     endAllTakes,
     recoverTakes,
     beginTake() {
