@@ -10,8 +10,9 @@
 #include "stress/message_templates.h"
 
 int main(int argumentCount, char** arguments) try {
-  if (argumentCount != 2)
+  if (argumentCount != 2) {
     throw std::invalid_argument("usage: write_message_seeds OUTPUT_DIRECTORY");
+  }
   const std::filesystem::path outputDirectory = arguments[1];
   std::filesystem::create_directories(outputDirectory);
   int fileCount = 0;
