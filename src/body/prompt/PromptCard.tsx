@@ -96,7 +96,11 @@ function PromptHeading({ prompt }: { prompt: Prompt }): ReactElement {
   return (
     <ScrollView style={styles.heading} contentContainerStyle={styles.headingContent}>
       {caption ? (
-        <Text variant="displayLabel" numberOfLines={1} style={{ color: captionColor }}>
+        <Text
+          variant="displayLabel"
+          numberOfLines={1}
+          style={[styles.caption, { color: captionColor }]}
+        >
           {caption}
         </Text>
       ) : null}
@@ -123,6 +127,7 @@ const styles = StyleSheet.create({
   shortDisplay: { paddingVertical: 9 },
   heading: { flexGrow: 0, flexShrink: 1 },
   headingContent: { gap: 3 },
+  caption: { textTransform: 'uppercase' },
   progress: { gap: 4, marginTop: 4 },
   percentage: { textAlign: 'right' },
   row: { flexDirection: 'row', gap: 8 },

@@ -18,7 +18,7 @@ import { useVisibleLiveState } from '../usePlayPosition';
 import { showLatencyPrompt } from './latencyPrompt';
 
 function getHint({ isMeasuring, route }: DeviceState, isStored: boolean): string {
-  if (isMeasuring) return 'Keep quiet, listening…';
+  if (isMeasuring) return 'Keep quiet…';
   if (isStored) return 'Saved for this setup';
   return route?.outputKind === 'bluetooth' ? 'Bluetooth adds delay' : 'Keeps takes in time';
 }

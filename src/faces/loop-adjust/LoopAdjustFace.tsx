@@ -21,7 +21,7 @@ const PLACEHOLDERS = {
   loading: { title: 'Loading the loop', message: 'It can be adjusted in a moment.' },
   failed: {
     title: 'The audio is missing',
-    message: 'This loop’s file could not be read. Double-tap the loop on Perform to clear it.',
+    message: 'Its file could not be read. To clear the loop, double-tap it on Perform.',
   },
 };
 

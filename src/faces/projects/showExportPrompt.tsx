@@ -9,7 +9,7 @@ const PROMPT_TEXTS = {
     title: 'Export stems',
     message: 'A zip with one WAV per part and the tempo map, for your DAW.',
   },
-  mix: { title: 'Export the mix', message: 'One WAV of what you hear, from 1:1.' },
+  mix: { title: 'Export the mix', message: 'One WAV of what you hear, from the first bar.' },
 };
 
 export function showExportPrompt(

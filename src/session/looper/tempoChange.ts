@@ -72,10 +72,10 @@ export async function changeTempoWithLoops(core: SessionCore, bpm: number): Prom
     caption: 'TEMPO',
     title: `${formatBpm(currentBpm)} to ${formatBpm(bpm)} BPM`,
     message:
-      'Stretch the loops to the new tempo at the same pitch, or keep their audio and change only the click.',
+      'Keep the loops’ audio and change only the click, or stretch them to the new tempo at the same pitch.',
     choices: [
-      { label: 'STRETCH LOOPS', value: 'stretch', isPrimary: true },
       { label: 'KEEP AUDIO', value: 'keep' },
+      { label: 'STRETCH LOOPS', value: 'stretch', isPrimary: true },
     ],
   });
   if (projectStore.getProject().id !== projectId) return;

@@ -49,7 +49,7 @@ test('a knob drag is one undo step', async () => {
 
 test.each([
   ['CLEAR PAD', { sourceCount: 1, hitPads: [0, 1] }],
-  ["ERASE PAD'S HITS", { sourceCount: 2, hitPads: [1] }],
+  ['ERASE PAD’S HITS', { sourceCount: 2, hitPads: [1] }],
   ['ERASE PATTERN', { sourceCount: 2, hitPads: undefined }],
   ['CANCEL', { sourceCount: 2, hitPads: [0, 1] }],
 ])('%s in the ERASE prompt leaves %j', async (label, expected) => {

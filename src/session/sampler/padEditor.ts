@@ -37,7 +37,7 @@ export function getEraseChoices(project: Project, padIndex: number): Choice<Proj
   }
   if (hasPadHits(project, padIndex)) {
     choices.push({
-      label: "ERASE PAD'S HITS",
+      label: 'ERASE PAD’S HITS',
       value: (current) => erasePadHits(current, padIndex),
     });
   }
