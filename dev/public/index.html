@@ -79,6 +79,11 @@
           14px/1.3 Barlow_600SemiBold,
           sans-serif;
       }
+      @media (max-width: 600px) {
+        #stand-ins [data-sonner-toaster] {
+          width: auto;
+        }
+      }
       @media (max-width: 899px) {
         body {
           gap: 0;
