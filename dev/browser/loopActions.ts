@@ -9,7 +9,7 @@ export function getLoopPad(page: Page, loopNumber: number, state = '.*'): Locato
   return getButton(page, new RegExp(`^Loop ${loopNumber}, ${state}$`));
 }
 
-/** Waits for a turn of the box to end. Acting on a moving element would scroll the page to it. */
+/** Waits for a turn of the box to end. */
 export async function waitUntilStable(locator: Locator): Promise<void> {
   const element = await locator.elementHandle();
   await element?.waitForElementState('stable');

@@ -134,6 +134,8 @@ const captureUnavailableAudio: Scenario = async (page, capture) => {
   await page.evaluate(() => preview.session.navigation.openLoopAdjust(0));
   await waitUntilStable(getButton(page, 'PLAY LOOP'));
   await capture('loop-adjust-damaged');
+  await page.evaluate(() => preview.session.navigation.openLoopAdjust(2));
+  await capture('loop-adjust-loading');
 };
 
 const captureLooper: Scenario = async (page, capture) => {
