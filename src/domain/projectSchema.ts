@@ -18,6 +18,7 @@ import {
   findPadSource,
   PAD_MODES,
   RECORD_LENGTHS_BARS,
+  type PatternHit,
   type Project,
   type RecordLengthBars,
 } from './project';
@@ -115,16 +116,43 @@ const padSchema = yup.object({
   }),
 });
 
-const patternHitSchema = yup.object({
-  padIndex: createIndexSchema(PAD_COUNT),
-  tick: tickSchema.min(0),
-  durationTicks: tickSchema.min(0),
-});
+const PAD_INDEX_RANGE: Range = { min: 0, max: PAD_COUNT - 1 };
+const HIT_TICK_RANGE: Range = { min: 0, max: TICK_RANGE.max };
+
+const patternHitSchema = yup
+  .object({
+    padIndex: createNumberSchema(PAD_INDEX_RANGE).integer(),
+    tick: createNumberSchema(HIT_TICK_RANGE),
+    durationTicks: createNumberSchema(HIT_TICK_RANGE),
+  })
+  .required();
+
+function isNumberInRange(value: unknown, { min, max }: Range): boolean {
+  return typeof value === 'number' && value >= min && value <= max;
+}
+
+/** True when `patternHitSchema` would accept `hit` and leave it unchanged. */
+function isValidHit(hit: Partial<Record<keyof PatternHit, unknown>> | null | undefined): boolean {
+  return (
+    Number.isInteger(hit?.padIndex) &&
+    isNumberInRange(hit?.padIndex, PAD_INDEX_RANGE) &&
+    isNumberInRange(hit?.tick, HIT_TICK_RANGE) &&
+    isNumberInRange(hit?.durationTicks, HIT_TICK_RANGE) &&
+    Object.keys(hit!).length === 3
+  );
+}
+
+/** A pattern can have thousands of hits, at 50 µs each in yup, so yup sees them only if one is invalid. */
+const patternHitsSchema = yup.lazy((hits: unknown) =>
+  Array.isArray(hits) && hits.every(isValidHit)
+    ? yup.mixed<PatternHit[]>().required()
+    : yup.array(patternHitSchema).required(),
+);
 
 const patternSchema = yup.object({
   startTick: tickSchema,
   lengthTicks: tickLengthSchema,
-  hits: yup.array(patternHitSchema).required(),
+  hits: patternHitsSchema,
 });
 
 const stepsSchema = yup.array(yup.number<StepLevel>().oneOf([0, 1, 2]).required()).required();
