@@ -67,7 +67,8 @@ export function addPatternHit(project: Project, padIndex: number, tick: number):
     tick: getPatternTick(pattern, tick),
     durationTicks: INITIAL_DURATION_TICKS,
   };
-  const hits = [...pattern.hits, hit].sort((first, second) => first.tick - second.tick);
+  const hits = pattern.hits.slice();
+  hits.splice(hits.findLastIndex((other) => other.tick <= hit.tick) + 1, 0, hit);
   const originTick = project.pattern ? project.originTick : pattern.startTick;
   return { ...project, originTick, pattern: { ...pattern, hits } };
 }
@@ -85,7 +86,8 @@ export function setHitDuration(
 
   const range = { min: MIN_DURATION_TICKS, max: pattern.lengthTicks };
   const durationTicks = clampToRange(Math.round(heldTicks), range);
-  const hits = pattern.hits.map((hit) => (hit === heldHit ? { ...hit, durationTicks } : hit));
+  const hits = pattern.hits.slice();
+  hits[hits.indexOf(heldHit)] = { ...heldHit, durationTicks };
   return { ...project, pattern: { ...pattern, hits } };
 }
 
