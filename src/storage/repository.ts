@@ -21,6 +21,8 @@ export type Repository = {
   loadProject(projectId: string): Promise<StoredProject | null>;
   /** One transaction. */
   saveChanges(changes: Changes): Promise<void>;
+  /** Writes only the project's own row. `updatedAt` is in milliseconds since the Unix epoch. */
+  renameProject(projectId: string, name: string, updatedAt: number): Promise<void>;
   /** One transaction. The project's files are the caller's to delete. */
   deleteProject(projectId: string): Promise<void>;
 };
@@ -30,6 +32,7 @@ type Replacement = { query: Query<Model>; rows: DirtyRaw[] };
 
 const SETTINGS_ROW_ID = 'device';
 const IS_LISTED_COLUMN = 'is_listed';
+const UPDATED_AT_COLUMN = 'updated_at';
 
 /**
  * A failed batch leaves its changes, deletions included, in the cached models. Every write therefore
@@ -120,6 +123,12 @@ export function createRepository(database: Database): Repository {
         ...(project ? getProjectReplacements(project) : []),
         ...(settings ? [getSettingsReplacement(settings)] : []),
       ]),
+    async renameProject(projectId, name, updatedAt) {
+      const query = projects.query(Q.where('id', projectId));
+      const rows = await database.read(() => query.unsafeFetchRaw());
+      const renamedRows = rows.map((row) => ({ ...row, name, [UPDATED_AT_COLUMN]: updatedAt }));
+      await replaceRows([{ query, rows: renamedRows }]);
+    },
     deleteProject: (projectId) =>
       replaceRows(getProjectQueries(projectId).map((query) => ({ query, rows: [] }))),
   };

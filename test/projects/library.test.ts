@@ -187,6 +187,22 @@ describe('RENAME', () => {
       name: 'Ballad',
     });
   });
+
+  test('moves a project that is not open to the top of the list', async () => {
+    const harness = await startWithSong();
+    const { id } = harness.getProject();
+    await startNewProject(harness);
+    await saveWithName(harness, 'Sketch');
+
+    await answerOperation(
+      harness,
+      harness.session.library.renameProject(id),
+      'SAVE NAME',
+      'Ballad',
+    );
+
+    expect(getProjectNames(harness)).toEqual(['Ballad', 'Sketch']);
+  });
 });
 
 describe('DUPLICATE', () => {

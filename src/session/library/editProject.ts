@@ -27,10 +27,9 @@ async function writeName(context: LibraryContext, projectId: string, name: strin
     context.projectStore.applyUntrackedEdit((project) => ({ ...project, name }));
     return context.autosave.saveNow();
   }
-  const { project, ...metadata } = await context.readProject(projectId);
-  const renamed = { ...metadata, project: { ...project, name }, updatedAt: Date.now() };
-  await context.repository.saveChanges({ project: renamed });
-  context.library.listProject(renamed);
+  const updatedAt = Date.now();
+  await context.repository.renameProject(projectId, name, updatedAt);
+  context.library.updateSummary(projectId, { name, updatedAt });
 }
 
 /** With another name, the tutorial's project outlasts the tutorial. */

@@ -18,6 +18,7 @@ export type LibraryStore = StoreApi<LibraryState> & {
   getNames(): string[];
   /** Adds or replaces the summary of a project that has just been written. */
   listProject(storedProject: StoredProject): void;
+  updateSummary(projectId: string, changes: Pick<ProjectSummary, 'name' | 'updatedAt'>): void;
   unlistProject(projectId: string): void;
 };
 
@@ -33,15 +34,21 @@ export function createLibraryStore(): LibraryStore {
     return store.getState().projects.filter(({ id }) => id !== projectId);
   }
 
+  function insertSummary(summary: ProjectSummary): void {
+    const projects = getOtherProjects(summary.id);
+    const olderIndex = projects.findIndex((other) => other.updatedAt <= summary.updatedAt);
+    projects.splice(olderIndex === -1 ? projects.length : olderIndex, 0, summary);
+    store.setState({ projects });
+  }
+
   return {
     ...store,
     getNames: () => store.getState().projects.map(({ name }) => name),
-    listProject({ project: { id, name, bpm, colorIndex }, updatedAt, thumbnail }) {
-      const summary: ProjectSummary = { id, name, bpm, colorIndex, updatedAt, thumbnail };
-      const projects = getOtherProjects(id);
-      const olderIndex = projects.findIndex((other) => other.updatedAt <= updatedAt);
-      projects.splice(olderIndex === -1 ? projects.length : olderIndex, 0, summary);
-      store.setState({ projects });
+    listProject: ({ project: { id, name, bpm, colorIndex }, updatedAt, thumbnail }) =>
+      insertSummary({ id, name, bpm, colorIndex, updatedAt, thumbnail }),
+    updateSummary(projectId, changes) {
+      const summary = store.getState().projects.find(({ id }) => id === projectId);
+      if (summary) insertSummary({ ...summary, ...changes });
     },
     unlistProject: (projectId) => store.setState({ projects: getOtherProjects(projectId) }),
   };
