@@ -1,10 +1,10 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { FaceLayoutContext } from '../controls';
+import type { NavigationState } from '../session/navigation';
 import { useSession } from '../session/react/hooks';
 import type { BodyLayout } from './bodyLayout';
-import { Face } from './Face';
 import { FACE_IDS, FACE_NAMES } from './faceNames';
 import { Stage } from './frame/Stage';
 import { PromptLayer } from './prompt/PromptLayer';
@@ -24,8 +24,7 @@ export function Body(): ReactElement {
     <Stage>
       {(layout, boxBottom) => (
         <FaceLayoutContext value={layout.content}>
-          <Faces layout={layout} rotation={rotation} />
-          <EdgeHandles layout={layout} rotation={rotation} />
+          <Box layout={layout} rotation={rotation} />
           <PromptLayer layout={layout} boxBottom={boxBottom} rotation={rotation} />
         </FaceLayoutContext>
       )}
@@ -33,29 +32,42 @@ export function Body(): ReactElement {
   );
 }
 
-type PartProps = { layout: BodyLayout; rotation: Rotation };
+type BoxProps = { layout: BodyLayout; rotation: Rotation };
+type PartProps = BoxProps & { navigationState: NavigationState };
+
+/** The turn starts at once on the UI thread. Its render is deferred, so a touch can interrupt it. */
+function Box(props: BoxProps): ReactElement {
+  const navigationState = useDeferredValue(useStore(useSession().navigation));
+  return (
+    <>
+      <Faces {...props} navigationState={navigationState} />
+      <EdgeHandles {...props} navigationState={navigationState} />
+    </>
+  );
+}
 
 /** The front face mounts first. The others follow and stay, so that no turn has to mount one. */
-function Faces({ layout, rotation }: PartProps): ReactElement[] {
-  const frontFaceId = useStore(useSession().navigation, (state) => state.faceId);
+const Faces = memo(function Faces(props: PartProps): ReactElement[] {
+  const { faceId: frontFaceId, sideFaceId } = props.navigationState;
   const areAllMounted = useDeferredValue(true, false);
   useAnnouncement(FACE_NAMES[frontFaceId]);
   return (areAllMounted ? FACE_IDS : [frontFaceId]).map((faceId) => (
     <RotatingFace
       key={faceId}
       faceId={faceId}
+      // Only the top and the bottom depend on it.
+      sideFaceId={faceId === 'inputOutput' || faceId === 'master' ? sideFaceId : 'perform'}
       isFront={faceId === frontFaceId}
-      rotation={rotation}
-      size={layout}
-    >
-      <Face faceId={faceId} layout={layout} />
-    </RotatingFace>
+      rotation={props.rotation}
+      layout={props.layout}
+    />
   ));
-}
+});
 
-function EdgeHandles({ layout, rotation }: PartProps): ReactElement[] {
+const EdgeHandles = memo(function EdgeHandles(props: PartProps): ReactElement[] {
+  const { layout, rotation } = props;
+  const { faceId, sideFaceId } = props.navigationState;
   const { navigation } = useSession();
-  const { faceId, sideFaceId } = useStore(navigation);
   const isBlocked = useVisiblePrompt((prompt) => prompt !== undefined && !prompt.faceId);
   return EDGES.map((edge) => (
     <EdgeHandle
@@ -69,4 +81,4 @@ function EdgeHandles({ layout, rotation }: PartProps): ReactElement[] {
       onTurn={navigation.goToFace}
     />
   ));
-}
+});

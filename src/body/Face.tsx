@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { FocusableContext, HighlightTarget } from '../controls';
-import type { FaceId } from '../session/navigation';
+import type { FaceId, SideFaceId } from '../session/navigation';
 import { useProject, useSession } from '../session/react/hooks';
 import type { BodyLayout } from './bodyLayout';
 import { FACE_NAMES } from './faceNames';
@@ -15,16 +15,13 @@ import { useVisiblePrompt } from './prompt/useVisiblePrompt';
 import { getNeighbors } from './rotation/faceGraph';
 import { TransportStrip } from './transport/TransportStrip';
 
-type FaceProps = { faceId: FaceId; layout: BodyLayout };
+type FaceProps = { faceId: FaceId; sideFaceId: SideFaceId; layout: BodyLayout };
 
 /** One side of the box: frame, panel, transport strip and the face's own controls. */
-export const Face = memo(function Face({ faceId, layout }: FaceProps): ReactElement {
+export const Face = memo(function Face({ faceId, sideFaceId, layout }: FaceProps): ReactElement {
   const { navigation, library } = useSession();
   const isUnsaved = useStore(library, (state) => state.saveFailure !== null);
   const projectName = useProject((project) => project.name);
-  const sideFaceId = useStore(navigation, (state) =>
-    faceId === 'inputOutput' || faceId === 'master' ? state.sideFaceId : 'perform',
-  );
   const title = useStore(navigation, (state) =>
     faceId === 'loopAdjust'
       ? `${FACE_NAMES[faceId]} ${state.adjustedTrackIndex + 1}`
@@ -47,7 +44,7 @@ export const Face = memo(function Face({ faceId, layout }: FaceProps): ReactElem
   );
 });
 
-function FaceContent({ faceId, layout }: FaceProps): ReactElement {
+function FaceContent({ faceId, layout }: Omit<FaceProps, 'sideFaceId'>): ReactElement {
   const isFront = use(FocusableContext);
   const isCovered = useVisiblePrompt((prompt) => isFront && prompt !== undefined);
   const { width, height } = layout.content;

@@ -3,6 +3,7 @@ import { Profiler } from 'react';
 
 import { getButton, renderApp } from '../../test/support/appHarness';
 import { dragControl } from '../../test/support/gestures';
+import { Touchable } from '../controls';
 
 const AUDIO_FRAMES_PER_DISPLAY_FRAME = 800;
 
@@ -67,4 +68,27 @@ test('a knob drag renders only the controls that show its value', async () => {
   const names = findRenderedControlNames(() => dragControl('Click level', [10, 10]));
 
   expect(names).toEqual(['Click level', 'Type Click level', 'Click', 'Type Click']);
+});
+
+test('a turn renders no pad again', async () => {
+  const app = await renderApp();
+  const getPadProps = () =>
+    screen.UNSAFE_root.findAllByType(Touchable)
+      .map((node) => node.props)
+      .filter(({ label }) => /^(Loop \d|Pad A\d),/.test(label));
+  const previousProps = getPadProps();
+
+  await app.turnToFace('Sampler');
+
+  const renderedProps = getPadProps().filter((props) => !previousProps.includes(props));
+  expect(renderedProps.map(({ label }) => label)).toEqual([]);
+});
+
+test('only the front face follows the playing position', async () => {
+  const app = await renderApp();
+  await app.press('Play');
+
+  await app.processFrames(100_000);
+
+  expect(screen.getAllByText('2:1', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { FocusableView } from './FocusableView';
 import { getGradientTexture } from './materials';
 import { formatValueWithUnit } from './parameter';
 import { Text } from './Text';
@@ -47,7 +48,7 @@ function HorizontalFader(props: FaderProps): ReactElement {
   const opacity = props.disabledReason ? DISABLED_OPACITY : 1;
   return (
     <GestureDetector gesture={gesture}>
-      <View
+      <FocusableView
         {...accessibilityProps}
         style={[styles.horizontal, { width: props.length, opacity }, props.style]}
       >
@@ -64,7 +65,7 @@ function HorizontalFader(props: FaderProps): ReactElement {
             </Text>
           </View>
         )}
-      </View>
+      </FocusableView>
     </GestureDetector>
   );
 }
@@ -78,13 +79,13 @@ function VerticalFader(props: FaderProps): ReactElement {
   return (
     <View style={[styles.column, { opacity }, props.style]}>
       <GestureDetector gesture={gesture}>
-        <View {...accessibilityProps} style={[styles.vertical, { height: props.length }]}>
+        <FocusableView {...accessibilityProps} style={[styles.vertical, { height: props.length }]}>
           <FaderScale />
           <View style={styles.verticalSlot} />
           <View style={[styles.cap, VERTICAL_CAP, { transform: [{ translateY }] }]}>
             <FaderCapFace color={props.color} stripeStyle={styles.horizontalStripe} />
           </View>
-        </View>
+        </FocusableView>
       </GestureDetector>
       <ValueReadout
         label={props.label}

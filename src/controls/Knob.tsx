@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { FocusableView } from './FocusableView';
 import { getKnobCapTexture } from './materials';
 import { formatValueWithUnit } from './parameter';
 import { TextureFill } from './TextureFill';
@@ -57,7 +58,7 @@ export function Knob(props: KnobProps): ReactElement {
       ]}
     >
       <GestureDetector gesture={gesture}>
-        <View {...accessibilityProps} style={[styles.dial, { width: size, height: size }]}>
+        <FocusableView {...accessibilityProps} style={[styles.dial, { width: size, height: size }]}>
           <KnobScale
             size={size}
             tickCount={tickCount}
@@ -71,7 +72,7 @@ export function Knob(props: KnobProps): ReactElement {
               <View style={[styles.pointer, { backgroundColor: pointerColor }]} />
             </View>
           </View>
-        </View>
+        </FocusableView>
       </GestureDetector>
       <ValueReadout
         label={label}

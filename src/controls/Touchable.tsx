@@ -1,16 +1,15 @@
 import { createContext, use, useEffect, useMemo, useState, type ReactElement } from 'react';
-import {
-  View,
-  type AccessibilityActionEvent,
-  type Insets,
-  type NativeSyntheticEvent,
-  type ViewProps,
+import type {
+  AccessibilityActionEvent,
+  Insets,
+  NativeSyntheticEvent,
+  ViewProps,
 } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { useControlHost } from './ControlHost';
-import { FocusableContext } from './faceContext';
+import { FocusableView } from './FocusableView';
 import { createPressTracker, type PressHandlers, type PressTracker } from './pressTracker';
 import { useStableCallback } from './useStableCallback';
 
@@ -114,7 +113,6 @@ type TouchableViewProps = Omit<TouchableProps, keyof PressHandlers | 'onActivate
 
 function TouchableView(props: TouchableViewProps): ReactElement {
   const { label, disabledReason, actions = [], gesture, onPress, ...viewProps } = props;
-  const isFocusable = use(FocusableContext);
 
   function handleAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === 'activate') onPress();
@@ -123,7 +121,6 @@ function TouchableView(props: TouchableViewProps): ReactElement {
 
   // Android reports the Enter key as a click without coordinates. `ViewProps` omits `onClick`.
   const keyboardProps = {
-    tabIndex: isFocusable ? (0 as const) : (-1 as const),
     onClick({ nativeEvent }: NativeSyntheticEvent<object>): void {
       if (!('clientX' in nativeEvent)) onPress();
     },
@@ -131,7 +128,7 @@ function TouchableView(props: TouchableViewProps): ReactElement {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
+      <FocusableView
         accessible
         role="button"
         aria-label={label}

@@ -20,7 +20,7 @@ export function useFaceLayout(): FaceLayout {
 
 export const FaceVisibilityContext = createContext(true);
 
-/** True for the front face, and for both faces during a turn. Gates all per-frame work. */
+/** True for the front face, and for both faces during a turn. It changes in a deferred render. */
 export function useIsFaceVisible(): boolean {
   return use(FaceVisibilityContext);
 }

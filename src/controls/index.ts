@@ -3,6 +3,7 @@ export * from './ControlHost';
 export * from './Display';
 export * from './faceContext';
 export * from './Fader';
+export * from './FocusableView';
 export * from './Hardware';
 export * from './HighlightTarget';
 export * from './Icon';

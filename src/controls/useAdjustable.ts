@@ -1,10 +1,9 @@
-import { use, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { AccessibilityActionEvent, ViewProps } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { clampToUnit } from '../domain/limits';
 import { useControlHost } from './ControlHost';
-import { FocusableContext } from './faceContext';
 import {
   convertPositionToValue,
   convertValueToPosition,
@@ -33,6 +32,7 @@ type Adjustable = {
   isDragging: boolean;
   position: number;
   gesture: ComposedGesture;
+  /** For a `FocusableView`. */
   accessibilityProps: ViewProps;
   requestTypedValue: () => void;
 };
@@ -53,7 +53,6 @@ const ACCESSIBILITY_ACTIONS = [
 export function useAdjustable(props: AdjustableProps, travel: number): Adjustable {
   const { label, parameter, value, onChange, onChangeEnd, disabledReason } = props;
   const host = useControlHost();
-  const isFocusable = use(FocusableContext);
   const dragRef = useRef<Drag | null>(null);
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
 
@@ -135,7 +134,6 @@ export function useAdjustable(props: AdjustableProps, travel: number): Adjustabl
   const position = convertValueToPosition(parameter, displayedValue);
   const accessibilityProps: ViewProps = {
     accessible: true,
-    tabIndex: isFocusable ? 0 : -1,
     'aria-label': label,
     'aria-disabled': Boolean(disabledReason),
     // The native range properties are integers, so they carry the position as a percentage.

@@ -1,29 +1,20 @@
 import { useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { SnapshotIndex } from '../../modules/audio-engine/src';
-import { useIsFaceVisible } from '../controls';
 import { getBarStartTick, getMeter } from '../domain/musicalTime';
 import { useProject } from '../session/react/hooks';
-import { useLiveState, type LiveState } from '../session/react/LiveStateProvider';
-
-/** Null on a hidden face, so that a worklet which reads it does not run on every frame. */
-export function useVisibleLiveState(): LiveState | null {
-  const liveState = useLiveState();
-  return useIsFaceVisible() ? liveState : null;
-}
+import { useLiveState } from '../session/react/LiveStateProvider';
 
 /** The audible position in ticks from 1:1; negative in a count-in, null when stopped or hidden. */
 export function usePlayPosition(): DerivedValue<number | null> {
-  const liveState = useVisibleLiveState();
-  const snapshot = liveState?.snapshot;
-  const audibleTick = liveState?.audibleTick;
+  const { snapshot, audibleTick } = useLiveState();
   const originTick = useProject((project) => project.originTick);
   const ticksPerBar = useProject((project) => getMeter(project.timeSignature).ticksPerBar);
   // The audible position trails the rendered one, so it is also negative just after a plain start.
   const minPosition = useSharedValue(0);
 
   return useDerivedValue(() => {
-    if (!snapshot || !audibleTick || !snapshot.value[SnapshotIndex.isPlaying]) {
+    if (!snapshot.value[SnapshotIndex.isPlaying]) {
       minPosition.set(0);
       return null;
     }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, colors, Display, ProgressBar, Text, useFaceLayout } from '../../controls';
@@ -9,7 +9,7 @@ import { PromptTextField } from './PromptTextField';
 /** Two actions share a row when their labels have at most this many characters each. */
 const MAX_PAIRED_LABEL_LENGTH = 14;
 
-export function PromptCard({ prompt }: { prompt: Prompt }): ReactElement {
+export const PromptCard = memo(function PromptCard({ prompt }: { prompt: Prompt }): ReactElement {
   const { title, field, actions, dismissAction, progress } = prompt;
   const { isShort } = useFaceLayout();
   const [text, setText] = useState(field?.initialText ?? '');
@@ -85,7 +85,7 @@ export function PromptCard({ prompt }: { prompt: Prompt }): ReactElement {
       )}
     </View>
   );
-}
+});
 
 function hasShortLabel(action: PromptAction): boolean {
   return action.label.length <= MAX_PAIRED_LABEL_LENGTH;

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { FocusableContext } from '../../controls';
+import type { Prompt } from '../../session/prompts';
 import { useSession } from '../../session/react/hooks';
 import { PANEL_RADIUS, type BodyLayout } from '../bodyLayout';
 import type { Rotation } from '../rotation/useRotation';
@@ -49,12 +50,17 @@ export function PromptLayer({ layout, boxBottom, rotation }: PromptLayerProps): 
       {prompts.map((prompt) => (
         <View key={prompt.id} style={prompt.id === visibleId ? styles.shown : styles.covered}>
           <FocusableContext value={prompt.id === visibleId}>
-            <PromptCard prompt={prompt} />
+            <DeferredPromptCard prompt={prompt} />
           </FocusableContext>
         </View>
       ))}
     </Animated.View>
   );
+}
+
+/** Progress arrives while music plays, so a touch must be able to interrupt its render. */
+function DeferredPromptCard({ prompt }: { prompt: Prompt }): ReactElement {
+  return <PromptCard prompt={useDeferredValue(prompt)} />;
 }
 
 const styles = StyleSheet.create({

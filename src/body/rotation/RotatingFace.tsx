@@ -1,21 +1,27 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 
 import { FaceVisibilityContext, FocusableContext, useAnimatedState } from '../../controls';
 import { clampToUnit } from '../../domain/limits';
-import type { FaceId } from '../../session/navigation';
-import type { Size } from '../bodyLayout';
+import type { FaceId, SideFaceId } from '../../session/navigation';
+import { LiveStateGate } from '../../session/react/LiveStateProvider';
+import type { BodyLayout } from '../bodyLayout';
+import { Face } from '../Face';
 import { getFaceAngle, isVerticalEdge, projectFace } from './geometry';
 import type { Rotation } from './useRotation';
 
 type RotatingFaceProps = {
   faceId: FaceId;
+  sideFaceId: SideFaceId;
   /** The face that takes touches and that a screen reader sees. */
   isFront: boolean;
   rotation: Rotation;
-  size: Size;
-  children: ReactNode;
+  layout: BodyLayout;
 };
 
 const CORNER_RADIUS = 22;
@@ -38,16 +44,28 @@ function createOuterStyle(
   return { opacity, transform: [{ translateX: x }, { translateY: y }, { scaleX }, { scaleY }] };
 }
 
-export function RotatingFace(props: RotatingFaceProps): ReactElement {
-  const { faceId, isFront, size } = props;
+type FaceContextsProps = { isFront: boolean; isInTurn: DerivedValue<boolean>; children: ReactNode };
+
+function FaceContexts({ isFront, isInTurn, children }: FaceContextsProps): ReactElement {
+  const isVisible = useDeferredValue(useAnimatedState(isInTurn, isFront)) || isFront;
+  return (
+    <LiveStateGate isOpen={isInTurn}>
+      <FaceVisibilityContext value={isVisible}>
+        <FocusableContext value={isFront}>{children}</FocusableContext>
+      </FaceVisibilityContext>
+    </LiveStateGate>
+  );
+}
+
+export const RotatingFace = memo(function RotatingFace(props: RotatingFaceProps): ReactElement {
+  const { faceId, sideFaceId, isFront, layout } = props;
   const { turn, progress, isMotionReduced } = props.rotation;
   const angle = useDerivedValue(() => getFaceAngle(faceId, turn.value, progress.value));
   const isVertical = useDerivedValue(() => isVerticalEdge(turn.value.edge));
   const isInTurn = useDerivedValue(() => angle.value !== null);
-  const isVisible = useAnimatedState(isInTurn, isFront) || isFront;
   const shownAngle = useDerivedValue(() => (isMotionReduced ? 0 : (angle.value ?? 0)));
   const projection = useDerivedValue(() =>
-    projectFace(shownAngle.value, (isVertical.value ? size.height : size.width) / 2),
+    projectFace(shownAngle.value, (isVertical.value ? layout.height : layout.width) / 2),
   );
 
   const outerStyle = useAnimatedStyle(() => {
@@ -87,16 +105,16 @@ export function RotatingFace(props: RotatingFaceProps): ReactElement {
     >
       <Animated.View style={[styles.layer, innerStyle]}>
         <Animated.View style={[styles.layer, styles.clip, cornerStyle]}>
-          <FaceVisibilityContext value={isVisible}>
-            <FocusableContext value={isFront}>{props.children}</FocusableContext>
-          </FaceVisibilityContext>
+          <FaceContexts isFront={isFront} isInTurn={isInTurn}>
+            <Face faceId={faceId} sideFaceId={sideFaceId} layout={layout} />
+          </FaceContexts>
           <Animated.View style={[styles.layer, styles.bevel, bevelStyle]} />
           <Animated.View style={[styles.layer, styles.shade, shadeStyle]} />
         </Animated.View>
       </Animated.View>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0 },

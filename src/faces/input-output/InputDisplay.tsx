@@ -18,7 +18,7 @@ import {
 import { formatSampleRate } from '../../domain/formatting';
 import type { DeviceState } from '../../session/device/deviceStore';
 import { useDeviceState, useSession } from '../../session/react/hooks';
-import { useVisibleLiveState } from '../usePlayPosition';
+import { useLiveState } from '../../session/react/LiveStateProvider';
 
 const KIND_CAPTIONS: Record<InputKind, string> = {
   builtIn: 'THIS PHONE',
@@ -89,8 +89,8 @@ export function InputDisplay(): ReactElement {
 type InputMeterProps = { snapshotIndex: number; height: number };
 
 function InputMeter({ snapshotIndex, height }: InputMeterProps): ReactElement {
-  const snapshot = useVisibleLiveState()?.snapshot;
-  const level = useDerivedValue(() => snapshot?.value[snapshotIndex] ?? 0);
+  const { snapshot } = useLiveState();
+  const level = useDerivedValue(() => snapshot.value[snapshotIndex]);
   return <Meter level={level} height={height} style={styles.meter} />;
 }
 

@@ -14,7 +14,7 @@ import {
   useSetting,
   useTakeLockReason,
 } from '../../session/react/hooks';
-import { useVisibleLiveState } from '../usePlayPosition';
+import { useLiveState } from '../../session/react/LiveStateProvider';
 import { showLatencyPrompt } from './latencyPrompt';
 
 function getHint({ isMeasuring, route }: DeviceState, isStored: boolean): string {
@@ -23,14 +23,14 @@ function getHint({ isMeasuring, route }: DeviceState, isStored: boolean): string
   return route?.outputKind === 'bluetooth' ? 'Bluetooth adds delay' : 'Keeps takes in time';
 }
 
-/** Keeps its last value while the face is hidden. */
+/** Keeps its last value while the face is hidden, when the snapshot holds 0. */
 function useReportedSeconds(): number {
-  const snapshot = useVisibleLiveState()?.snapshot;
+  const { snapshot } = useLiveState();
   const [reportedSeconds, setReportedSeconds] = useState(0);
   useAnimatedReaction(
-    () => snapshot?.value[SnapshotIndex.reportedRoundTripSeconds],
+    () => snapshot.value[SnapshotIndex.reportedRoundTripSeconds],
     (seconds, previous) => {
-      if (seconds !== undefined && seconds !== previous) scheduleOnRN(setReportedSeconds, seconds);
+      if (seconds > 0 && seconds !== previous) scheduleOnRN(setReportedSeconds, seconds);
     },
   );
   return reportedSeconds;

@@ -17,7 +17,7 @@ import {
   useFaceLayout,
 } from '../../controls';
 import { useGainControl } from '../useGainControl';
-import { useVisibleLiveState } from '../usePlayPosition';
+import { useLiveState } from '../../session/react/LiveStateProvider';
 import { NEEDLE_METER_ASPECT_RATIO, NeedleMeter } from './NeedleMeter';
 
 type Group = { label: string; param: GainParam; color: string };
@@ -75,9 +75,9 @@ export function MasterFace(): ReactElement {
 }
 
 function LimiterLight(): ReactElement {
-  const snapshot = useVisibleLiveState()?.snapshot;
+  const { snapshot } = useLiveState();
   const brightness = useDerivedValue(() => {
-    const reductionDb = snapshot?.value[SnapshotIndex.limiterReductionDb] ?? 0;
+    const reductionDb = snapshot.value[SnapshotIndex.limiterReductionDb];
     return reductionDb < MIN_LIMITER_REDUCTION_DB ? 0 : Math.min(1, 0.5 + reductionDb / 4);
   });
   const isActive = useAnimatedState(

@@ -15,7 +15,7 @@ import {
   Text,
   TextureFill,
 } from '../../controls';
-import { useVisibleLiveState } from '../usePlayPosition';
+import { useLiveState } from '../../session/react/LiveStateProvider';
 
 /** The dial's own coordinates, which scale with the meter's width. */
 const DIAL = { width: 148, height: 100, pivotX: 74, pivotY: 118, arcRadius: 82, hubRadius: 31 };
@@ -75,9 +75,9 @@ type NeedleMeterProps = {
 };
 
 export function NeedleMeter({ channelName, snapshotIndex, width }: NeedleMeterProps): ReactElement {
-  const snapshot = useVisibleLiveState()?.snapshot;
+  const { snapshot } = useLiveState();
   const position = useDerivedValue(() =>
-    convertLevelToMeterPosition(snapshot?.value[snapshotIndex] ?? 0),
+    convertLevelToMeterPosition(snapshot.value[snapshotIndex]),
   );
   const angle = useDerivedValue(() => withSpring(getAngleDegrees(position.value), NEEDLE_SPRING));
   const needleStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.value}deg` }] }));

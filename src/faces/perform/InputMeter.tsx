@@ -5,7 +5,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { Display, Meter, Text, Touchable } from '../../controls';
 import { useDeviceState, useSession } from '../../session/react/hooks';
-import { useVisibleLiveState } from '../usePlayPosition';
+import { useLiveState } from '../../session/react/LiveStateProvider';
 
 export const INPUT_METER_HEIGHT = 14;
 
@@ -14,10 +14,9 @@ const HIT_SLOP = { top: 8, bottom: 22 };
 /** The input level. Until the microphone is allowed, a tap requests the permission. */
 export function InputMeter(): ReactElement {
   const { device, services } = useSession();
-  const snapshot = useVisibleLiveState()?.snapshot;
+  const { snapshot } = useLiveState();
   const permission = useDeviceState((state) => state.permission);
   const level = useDerivedValue(() => {
-    if (!snapshot) return 0;
     const values = snapshot.value;
     return Math.max(values[SnapshotIndex.inputLevelLeft], values[SnapshotIndex.inputLevelRight]);
   });

@@ -1,7 +1,7 @@
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { SnapshotIndex } from '../../../modules/audio-engine/src';
-import { useVisibleLiveState } from '../usePlayPosition';
+import { useLiveState } from '../../session/react/LiveStateProvider';
 import type { TakeTiming } from './takeProgress';
 
 /** Null, and therefore constant, unless `isActive` and the face is visible. */
@@ -9,7 +9,7 @@ export function useTakeTiming(
   trackIndex: number,
   isActive: boolean,
 ): DerivedValue<TakeTiming | null> {
-  const liveState = useVisibleLiveState();
+  const liveState = useLiveState();
   const { snapshot, audibleTick } = (isActive ? liveState : null) ?? {};
   return useDerivedValue(() => {
     if (!snapshot || !audibleTick) return null;

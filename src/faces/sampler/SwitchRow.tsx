@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, colors, Selector, Text, useIsFaceVisible } from '../../controls';
+import { Button, colors, Selector, Text } from '../../controls';
 import { BANK_NAMES } from '../../domain/pad';
 import { useProject, useSession } from '../../session/react/hooks';
 import { PatternProgress } from './PatternProgress';
@@ -11,7 +11,6 @@ import { NO_SOUND_REASON, usePadDisabledReason, useSelectedPad } from './useSamp
 const BANK_OPTIONS = BANK_NAMES.map((label, value) => ({ label, value }));
 
 export function SwitchRow(): ReactElement {
-  const isVisible = useIsFaceVisible();
   return (
     <View style={styles.row}>
       <BankSelector />
@@ -20,7 +19,7 @@ export function SwitchRow(): ReactElement {
         <SettingButton label="CHOKE" setting="isChoked" />
       </ButtonGroup>
 
-      <ButtonGroup label="PATTERN" indicator={isVisible && <PatternProgress />}>
+      <ButtonGroup label="PATTERN" indicator={<PatternProgress />}>
         <RecordButton />
         <PatternButton />
       </ButtonGroup>

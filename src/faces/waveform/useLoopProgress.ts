@@ -1,14 +1,14 @@
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { SnapshotIndex, type LoopRegion } from '../../../modules/audio-engine/src';
-import { useVisibleLiveState } from '../usePlayPosition';
+import { useLiveState } from '../../session/react/LiveStateProvider';
 
 /** The audible position within `region`, from 0 to 1; -1 while the loop or its face is inactive. */
 export function useLoopProgress(
   trackIndex: number,
   region: LoopRegion | null,
 ): DerivedValue<number> {
-  const liveState = useVisibleLiveState();
+  const liveState = useLiveState();
   const { snapshot, audibleOffsetSeconds } = (region && liveState) ?? {};
   const { startSeconds = 0, endSeconds = 0 } = region ?? {};
   return useDerivedValue(() => {

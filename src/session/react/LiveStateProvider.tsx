@@ -1,19 +1,24 @@
 import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
-import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  useDerivedValue,
+  useFrameCallback,
+  useSharedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { SNAPSHOT_LENGTH, SnapshotIndex } from '../../../modules/audio-engine/src';
+import { SnapshotIndex } from '../../../modules/audio-engine/src';
 import { convertSecondsToTicks } from '../../domain/musicalTime';
 import { useSession } from './hooks';
 
 /** The engine's positions and levels, for use on the UI thread. */
 export type LiveState = {
-  /** Indexed by `SnapshotIndex`. It is not written while nothing moves. */
-  snapshot: SharedValue<number[]>;
+  /** Indexed by `SnapshotIndex`, with `takePeaks` only during a take. */
+  snapshot: DerivedValue<number[]>;
   /** Add this to a running position of `snapshot` to get the currently audible position. */
-  audibleOffsetSeconds: SharedValue<number>;
+  audibleOffsetSeconds: DerivedValue<number>;
   /** The currently audible timeline tick. */
-  audibleTick: SharedValue<number>;
+  audibleTick: DerivedValue<number>;
 };
 
 const LiveStateContext = createContext<LiveState | null>(null);
@@ -24,8 +29,21 @@ const MAX_EXTRAPOLATION_SECONDS = 0.5;
 /** The clock and the delay change in every snapshot, even when nothing moves. */
 const FIRST_COMPARED_INDEX = SnapshotIndex.audibleDelaySeconds + 1;
 
+const IDLE_SNAPSHOT = new Array<number>(SnapshotIndex.takePeaks)
+  .fill(0)
+  .fill(-1, SnapshotIndex.auditionSeconds, SnapshotIndex.takeSeconds)
+  .fill(-1, SnapshotIndex.loopSeconds, SnapshotIndex.loopTick)
+  .fill(NaN, SnapshotIndex.takeStartTick, SnapshotIndex.padSeconds)
+  .fill(-1, SnapshotIndex.padSeconds);
+
+/** Each value is copied to the UI thread by a native call, and four in five are take peaks. */
+function getUsedValues(values: Float64Array): Float64Array {
+  const isRecording = values[SnapshotIndex.takeSeconds] > 0;
+  return isRecording ? values : values.subarray(0, SnapshotIndex.takePeaks);
+}
+
 function hasChanged(values: Float64Array, previous: number[]): boolean {
-  for (let index = FIRST_COMPARED_INDEX; index < SNAPSHOT_LENGTH; index++) {
+  for (let index = FIRST_COMPARED_INDEX; index < values.length; index++) {
     if (!Object.is(values[index], previous[index])) return true;
   }
   return false;
@@ -35,8 +53,7 @@ function hasChanged(values: Float64Array, previous: number[]): boolean {
 export function LiveStateProvider({ children }: { children: ReactNode }): ReactNode {
   const { engine, device } = useSession();
   const isForeground = useStore(device, (state) => state.isForeground);
-  const initialValues = useMemo(() => Array.from(engine.readSnapshot()), [engine]);
-  const snapshot = useSharedValue(initialValues);
+  const snapshot = useSharedValue(IDLE_SNAPSHOT);
   const audibleOffsetSeconds = useSharedValue(0);
   const audibleTick = useSharedValue(0);
   const arrival = useSharedValue({ frame: -1, timeMs: 0 });
@@ -48,7 +65,7 @@ export function LiveStateProvider({ children }: { children: ReactNode }): ReactN
     let requestId = requestAnimationFrame(function pollEngine() {
       requestId = requestAnimationFrame(pollEngine);
       engine.pollEvents();
-      const values = engine.readSnapshot();
+      const values = getUsedValues(engine.readSnapshot());
       if (!hasChanged(values, publishedValues)) return;
       publishedValues = Array.from(values);
       snapshot.set(publishedValues);
@@ -79,6 +96,33 @@ export function LiveStateProvider({ children }: { children: ReactNode }): ReactN
   return <LiveStateContext value={liveState}>{children}</LiveStateContext>;
 }
 
+type LiveStateGateProps = { isOpen: DerivedValue<boolean>; children: ReactNode };
+
+/**
+ * While `isOpen` is false, the children see a constant, idle engine, so none of their worklets
+ * runs. The switch happens on the UI thread and renders nothing.
+ */
+export function LiveStateGate({ isOpen, children }: LiveStateGateProps): ReactNode {
+  const source = useLiveState();
+  const snapshot = useGatedValue(source.snapshot, isOpen, IDLE_SNAPSHOT);
+  const audibleOffsetSeconds = useGatedValue(source.audibleOffsetSeconds, isOpen, 0);
+  const audibleTick = useGatedValue(source.audibleTick, isOpen, 0);
+  const liveState = useMemo(
+    () => ({ snapshot, audibleOffsetSeconds, audibleTick }),
+    [snapshot, audibleOffsetSeconds, audibleTick],
+  );
+  return <LiveStateContext value={liveState}>{children}</LiveStateContext>;
+}
+
+function useGatedValue<Value>(
+  source: DerivedValue<Value>,
+  isOpen: DerivedValue<boolean>,
+  idleValue: Value,
+): DerivedValue<Value> {
+  return useDerivedValue(() => (isOpen.value ? source.value : idleValue));
+}
+
+/** On a hidden face, this is the state of an idle engine. */
 export function useLiveState(): LiveState {
   const liveState = useContext(LiveStateContext);
   if (!liveState) throw new Error('useLiveState requires a LiveStateProvider');

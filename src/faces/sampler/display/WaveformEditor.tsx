@@ -1,7 +1,7 @@
 import { memo, useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, useIsFaceVisible } from '../../../controls';
+import { colors } from '../../../controls';
 import type { AudioFile } from '../../../domain/audioFile';
 import { useSession } from '../../../session/react/hooks';
 import { usePeaks } from '../../waveform/usePeaks';
@@ -65,7 +65,6 @@ export const WaveformEditor = memo(function WaveformEditor(
   const { audioFile, peaks, model } = props;
   const { sampleRate, frameCount } = audioFile;
   const { sampler } = useSession();
-  const isVisible = useIsFaceVisible();
   const [width, height] = [props.width - 2 * WAVEFORM_INSET, props.height - BOTTOM_MARGIN];
   const viewportControl = useViewport(frameCount, width);
   const { viewport } = viewportControl;
@@ -92,8 +91,8 @@ export const WaveformEditor = memo(function WaveformEditor(
         height={height}
       />
       <View style={[styles.overlay, { width, height }]}>
-        {isVisible && <PadPlayheads {...timeAxis} sampleRate={sampleRate} />}
-        {isVisible && model.kind === 'preview' && <AuditionPlayhead {...timeAxis} />}
+        <PadPlayheads {...timeAxis} sampleRate={sampleRate} />
+        {model.kind === 'preview' && <AuditionPlayhead {...timeAxis} />}
         <HandleSliders
           handles={handles}
           audioFile={audioFile}
