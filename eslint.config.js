@@ -31,7 +31,7 @@ const importZones = [
   { target: ['./src', './modules', './index.ts'], from: ['./dev', './test', './bench'] },
 ];
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/soak/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/{soak,app}/**'];
 const NETWORK_AND_BROWSER_GLOBALS = [
   'fetch',
   'XMLHttpRequest',

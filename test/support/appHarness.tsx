@@ -1,25 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import fs from 'node:fs';
-import path from 'node:path';
 
 import { SessionContext } from '../../src/session/react/hooks';
 import { LiveStateProvider } from '../../src/session/react/LiveStateProvider';
 import { addCleanup } from './cleanup';
+import { routeContext } from './routeContext';
 import { createSessionHarness } from './sessionHarness';
 
 const DISPLAY_FRAME_MS = 17;
 /** Longer than any turn of the box. */
 const TURN_MS = 1500;
-
-const ROUTE_DIRECTORY = path.resolve(__dirname, '../../src/app');
-
-// What Metro's require.context returns. Expo Router's renderRouter would provide it, but it also
-// replaces Reanimated with a mock in which no animation or derived value runs.
-const routeContext = Object.assign(
-  (routePath) => jest.requireActual(path.join(ROUTE_DIRECTORY, routePath)),
-  { keys: () => fs.readdirSync(ROUTE_DIRECTORY).map((fileName) => `./${fileName}`) },
-);
 
 // Reanimated finishes its initialization in the first frame after its import, on real timers.
 beforeAll(() => new Promise((resolve) => requestAnimationFrame(resolve)));
