@@ -86,7 +86,7 @@ test('a turn renders no pad again', async () => {
 
 test('only the front face follows the playing position', async () => {
   const app = await renderApp();
-  await app.press('Play');
+  await app.pressControl('Play');
 
   await app.processFrames(100_000);
 
