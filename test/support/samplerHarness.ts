@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+
 import { encodeWav } from '../../dev/engine/wavFiles';
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import { startSessionHarness } from './sessionHarness';
@@ -35,6 +37,10 @@ export async function startSamplerHarness(options = {}) {
     sampler,
     tapPad,
     importFile,
+    listFiles(appPath) {
+      const directory = harness.resolvePath(appPath);
+      return fs.existsSync(directory) ? fs.readdirSync(directory) : [];
+    },
     importSamples: (padIndex, samples) =>
       importFile(padIndex, 'sound.wav', encodeWav([samples], 48_000)),
 

@@ -16,14 +16,20 @@ async function renderWithLoop(options) {
   return app;
 }
 
-test('counts down to the take, then counts its bars and beats', async () => {
+test('counts down to the take', async () => {
   const app = await renderLooperApp();
 
   await app.pressControl('Loop 1, empty');
   await app.processFrames(2.5 * BEAT_FRAMES);
   expect(screen.getByText('IN 2 BEATS')).toBeOnTheScreen();
+});
 
-  await app.processFrames(3 * BAR_FRAMES);
+test('counts the bars and beats of a take', async () => {
+  const app = await renderLooperApp();
+
+  await app.pressControl('Loop 1, empty');
+  await app.processFrames(3 * BAR_FRAMES + 2.5 * BEAT_FRAMES);
+
   expect(screen.getByText('REC 3:3')).toBeOnTheScreen();
 });
 

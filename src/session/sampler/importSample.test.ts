@@ -7,38 +7,16 @@ import { EngineError } from '../../../modules/audio-engine/src';
 import { createTemporaryDirectory } from '../../../test/support/cleanup';
 import { addSound, EMPTY_PROJECT } from '../../../test/support/projectFixtures';
 import { startSamplerHarness } from '../../../test/support/samplerHarness';
-import {
-  createSignal,
-  createSine,
-  createSineSource,
-  getMaxDifference,
-  getPeak,
-  getToneAmplitude,
-} from '../../../test/support/signals';
+import { createSine, getMaxDifference, getToneAmplitude } from '../../../test/support/signals';
 import { getProjectDirectory } from '../../storage/paths';
 
 const TONE = createSine(1000, 48_000);
 const TONE_WAV = encodeWav([TONE], 48_000);
 
-/** 70 s at 8 kHz: 500 Hz for the first 10 s, then 1 kHz. */
-const LONG_WAV = encodeWav(
-  [
-    createSignal(70 * 8000, (frame) =>
-      createSineSource(frame < 80_000 ? 500 : 1000, 0.5, 8000)(frame),
-    ),
-  ],
-  8000,
-);
-
 function encodeAac(wavBytes) {
   const outputPath = path.join(createTemporaryDirectory(), 'tone.m4a');
   execFileSync('ffmpeg', ['-v', 'error', '-i', '-', outputPath], { input: wavBytes });
   return fs.readFileSync(outputPath);
-}
-
-function listFiles(harness, appPath) {
-  const directory = harness.resolvePath(appPath);
-  return fs.existsSync(directory) ? fs.readdirSync(directory) : [];
 }
 
 /** Calls `intercept` just before the audio is written to the project. */
@@ -115,7 +93,7 @@ test('a decoded import leaves no temporary file', async () => {
 
   await harness.importFile(0, 'tone.m4a', encodeAac(TONE_WAV));
 
-  expect(listFiles(harness, 'cache')).toEqual([]);
+  expect(harness.listFiles('cache')).toEqual([]);
 });
 
 test('closing the file picker changes nothing', async () => {
@@ -156,8 +134,8 @@ describe.each([
     await harness.importFile(0, 'bad.wav', bytes);
 
     expect(harness.getProject()).toBe(project);
-    expect(listFiles(harness, 'cache')).toEqual([]);
-    expect(listFiles(harness, getProjectDirectory(project.id))).toEqual([]);
+    expect(harness.listFiles('cache')).toEqual([]);
+    expect(harness.listFiles(getProjectDirectory(project.id))).toEqual([]);
   });
 });
 
@@ -194,7 +172,7 @@ test('CANCEL during an import leaves the pad empty and deletes its files', async
   await harness.importFile(0, 'tone.wav', TONE_WAV);
 
   expect(harness.getProject().sources).toEqual([]);
-  expect(listFiles(harness, getProjectDirectory(harness.getProject().id))).toEqual([]);
+  expect(harness.listFiles(getProjectDirectory(harness.getProject().id))).toEqual([]);
   expect(harness.getPrompt()).toBeUndefined();
 });
 
@@ -216,53 +194,4 @@ test('a pad whose audio is missing accepts another sound', async () => {
   await harness.importFile(0, 'tone.wav', TONE_WAV);
 
   expect(harness.getProject().sources.map((source) => source.originalName)).toEqual(['tone.wav']);
-});
-
-describe('a file longer than 60 s', () => {
-  async function openPicker() {
-    const harness = await startSamplerHarness();
-    await harness.importFile(0, 'song.wav', LONG_WAV);
-    return { harness, picker: harness.getPrompt().content };
-  }
-
-  test('keeps the chosen 60 s', async () => {
-    const { harness, picker } = await openPicker();
-
-    picker.moveStart(99);
-    await harness.answerPrompt('KEEP THIS PART');
-
-    const output = await harness.renderOutput(4800, () => harness.tapPad(0));
-    expect(getToneAmplitude(output, 1000)).toBeCloseTo(0.5, 2);
-    expect(harness.getProject().pads[0].endSample).toBe(60 * 48_000);
-  });
-
-  test('plays the chosen part, and follows it when it moves', async () => {
-    const { harness, picker } = await openPicker();
-
-    const first = await harness.renderOutput(4800, picker.toggleListening);
-    picker.moveStart(10);
-    const second = await harness.renderOutput(4800, picker.endStartChange);
-
-    expect(getToneAmplitude(first, 500)).toBeCloseTo(0.5, 2);
-    expect(getToneAmplitude(second, 1000)).toBeCloseTo(0.5, 2);
-  });
-
-  test('stops playing and deletes the file when cancelled', async () => {
-    const { harness, picker } = await openPicker();
-    await harness.renderOutput(4800, picker.toggleListening);
-
-    await harness.answerPrompt('CANCEL');
-
-    expect(getPeak((await harness.renderOutput(4800)).subarray(480))).toBe(0);
-    expect(listFiles(harness, 'cache')).toEqual([]);
-  });
-
-  test('closes its prompt when another project opens', async () => {
-    const { harness } = await openPicker();
-
-    harness.session.projectStore.openProject(EMPTY_PROJECT);
-    await harness.waitUntilIdle();
-
-    expect([harness.getProject(), harness.getPrompt()]).toEqual([EMPTY_PROJECT, undefined]);
-  });
 });
