@@ -2,13 +2,19 @@ import fc from 'fast-check';
 
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import { DEFAULT_PAD_SETTINGS } from '../../src/domain/project';
-import { createLooperHarness } from '../support/looperHarness';
+import { createSetPad } from '../support/engineCommands';
+import {
+  createLooperHarness,
+  getSmoothToneSample,
+  MAX_SMOOTH_STEP,
+} from '../support/looperHarness';
 import {
   createImpulse,
   createNoiseSource,
   createSignal,
   findAttackFrames,
   getMaxDifference,
+  getMaxStep,
   getPeak,
 } from '../support/signals';
 import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES, BEAT_TICKS, FADE_FRAMES } from '../support/timing';
@@ -128,6 +134,60 @@ describe('with a boundary that is rendered but not yet audible', () => {
       0,
     );
     expect(harness.getTake()).toMatchObject({ lengthTicks: BAR_TICKS, frameCount: BAR_FRAMES });
+  });
+});
+
+describe('a free take that starts the transport, over Bluetooth latency', () => {
+  const inputLatencyFrames = 500;
+  const outputLatencyFrames = 9600;
+  const options = {
+    outputLatencyFrames,
+    reportedRoundTripFrames: outputLatencyFrames + inputLatencyFrames,
+  };
+
+  function recordBetweenTaps(harness, startFrame, endFrame) {
+    harness.processUntil(startFrame);
+    harness.armTrack({ quantizeTicks: 0 });
+    harness.processUntil(endFrame);
+    harness.endTake();
+    harness.processFrames(BEAT_FRAMES);
+  }
+
+  test('is as long as the time between the two taps', () => {
+    const harness = createLooperHarness(options);
+
+    recordBetweenTaps(harness, 20_000, 20_000 + BAR_FRAMES);
+
+    expect(harness.getTake().frameCount).toBe(BAR_FRAMES - LIMITER_DELAY_FRAMES);
+  });
+
+  test('holds a note that is played just after the first tap', () => {
+    const input = (frame) => (frame === 20_100 + inputLatencyFrames ? 0.5 : 0);
+    const harness = createLooperHarness({ ...options, input });
+
+    recordBetweenTaps(harness, 20_000, 20_000 + BAR_FRAMES);
+
+    expect(findAttackFrames(harness.readTake()[0])).toEqual([100 - LIMITER_DELAY_FRAMES]);
+  });
+
+  test('holds a pad that was already sounding, without a click', async () => {
+    const harness = createLooperHarness(options);
+    await harness.loadSamples('pad', [createSignal(BAR_FRAMES, getSmoothToneSample)]);
+    harness.engine.sendBatch([createSetPad(0, 'pad'), { type: 'triggerPad', padIndex: 0 }]);
+    harness.engine.setRecordSource({ source: 'pads' });
+
+    recordBetweenTaps(harness, 20_000, 60_000);
+
+    expect(getMaxStep(harness.readTake()[0])).toBeLessThanOrEqual(MAX_SMOOTH_STEP);
+  });
+
+  test('still sounds the first downbeat of the click', () => {
+    const harness = createLooperHarness(options);
+    setClick(harness, true);
+
+    harness.armTrack({ quantizeTicks: 0 });
+
+    expect(findAttackFrames(harness.renderOutput(0, 1000))).toEqual([0]);
   });
 });
 
