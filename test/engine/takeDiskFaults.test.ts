@@ -55,6 +55,22 @@ test('a disk that is full from the start cancels the take, which stops sounding'
   expect(harness.listTakeFiles()).toEqual([]);
 });
 
+test('an overdub whose whole layer does not fit on the disk is cancelled at its start', async () => {
+  const harness = createLooperHarness({ input: noise });
+  await harness.loadLoop('loop', new Float32Array(2 * BAR_FRAMES));
+
+  runWithFileSizeLimit(1.5 * BAR_FRAMES * 4, () => {
+    harness.startOverdub();
+    harness.processFrames(1000);
+    harness.settle();
+    harness.processFrames(1000);
+    harness.settle();
+  });
+
+  expect(harness.getEvents('takeCancelled')).toMatchObject([{ reason: 'diskError' }]);
+  expect(harness.listTakeFiles()).toEqual([]);
+});
+
 test('a disk that stalls for a whole take loses nothing', async () => {
   const harness = createLooperHarness({ input: getNoiseSample });
   // Opening a named pipe for writing blocks until it has a reader.

@@ -2,8 +2,12 @@ import fs from 'node:fs';
 
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
 import { createTemporaryDirectory } from '../support/cleanup';
-import { createLooperHarness } from '../support/looperHarness';
-import { createNoiseSource, createSignal, getMaxDifference } from '../support/signals';
+import {
+  createLooperHarness,
+  getSmoothToneSample,
+  MAX_SMOOTH_STEP,
+} from '../support/looperHarness';
+import { createNoiseSource, createSignal, getMaxDifference, getMaxStep } from '../support/signals';
 import { BAR_FRAMES, BAR_TICKS, BEAT_FRAMES, BEAT_TICKS } from '../support/timing';
 
 const getNoiseSample = createNoiseSource(1);
@@ -81,6 +85,22 @@ describe('after a crash', () => {
     const [layer] = relaunched.readTake();
     expect(take).toMatchObject({ kind: 'overdub', loopId: 'loop', frameCount: 2 * BEAT_FRAMES });
     expect([layer[11_000], layer[13_000]]).toEqual([0.375, 0.25]);
+  });
+
+  test.each([
+    ['first', 15_000],
+    ['second', BEAT_FRAMES + 15_250],
+  ])('an overdub that is cut in its %s pass does not click', async (_, frameCount) => {
+    const harness = createLooperHarness({ input: getSmoothToneSample });
+    await harness.loadLoop('loop', new Float32Array(BEAT_FRAMES), { periodTicks: BEAT_TICKS });
+    harness.startOverdub();
+    harness.processFrames(frameCount);
+    harness.waitUntilIdle();
+
+    const relaunched = relaunchAfterCrash(harness);
+    await relaunched.recoverTakes();
+
+    expect(getMaxStep(relaunched.readTake()[0])).toBeLessThanOrEqual(MAX_SMOOTH_STEP);
   });
 
   test('a sample has its pad and its first sound', async () => {
