@@ -1,5 +1,12 @@
 import { createPadHarness, renderPadHit } from '../support/engineCommands';
-import { createConstant, createSignal, findEndFrame, getMaxDifference } from '../support/signals';
+import { getSmoothToneSample, MAX_SMOOTH_STEP } from '../support/looperHarness';
+import {
+  createConstant,
+  createSignal,
+  findEndFrame,
+  getMaxDifference,
+  getMaxStep,
+} from '../support/signals';
 
 const ONE_SECOND = createConstant(1, 48_000);
 
@@ -98,4 +105,27 @@ test('a loop sounds beyond its region until it is released', async () => {
   const output = await playAndRelease({ mode: 'loop', releaseMs: 100 }, 100_000);
 
   expect(findEndFrame(output)).toBe(104_800);
+});
+
+describe('without an attack, a region', () => {
+  test.each([false, true])(
+    'that begins within a sustained sound does not click (isReversed: %s)',
+    async (isReversed) => {
+      const sound = { startSeconds: 0.1, endSeconds: 0.2, isReversed };
+
+      const output = await renderPadHit(createSignal(24_000, getSmoothToneSample), sound, 1000);
+
+      expect(getMaxStep(Float32Array.of(0, ...output))).toBeLessThanOrEqual(MAX_SMOOTH_STEP);
+    },
+  );
+
+  test('that begins on an attack keeps its first samples', async () => {
+    const samples = createSignal(24_000, (frame) =>
+      frame < 4800 ? 0 : getSmoothToneSample(frame),
+    );
+
+    const output = await renderPadHit(samples, { startSeconds: 0.1 }, 1000);
+
+    expect(output).toEqual(samples.subarray(4800, 5800));
+  });
 });

@@ -56,15 +56,15 @@ test('a disk that is full from the start cancels the take, which stops sounding'
 });
 
 test('an overdub whose whole layer does not fit on the disk is cancelled at its start', async () => {
-  const harness = createLooperHarness({ input: noise });
+  const harness = createLooperHarness({ input: getNoiseSample });
   await harness.loadLoop('loop', new Float32Array(2 * BAR_FRAMES));
 
   runWithFileSizeLimit(1.5 * BAR_FRAMES * 4, () => {
     harness.startOverdub();
     harness.processFrames(1000);
-    harness.settle();
+    harness.waitUntilIdle();
     harness.processFrames(1000);
-    harness.settle();
+    harness.waitUntilIdle();
   });
 
   expect(harness.getEvents('takeCancelled')).toMatchObject([{ reason: 'diskError' }]);
