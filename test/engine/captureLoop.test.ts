@@ -1,6 +1,16 @@
 import { LIMITER_DELAY_FRAMES } from '../../modules/audio-engine/src';
-import { createLooperHarness } from '../support/looperHarness';
-import { createNoiseSource, createSignal, getMaxDifference, getPeak } from '../support/signals';
+import {
+  createLooperHarness,
+  getSmoothToneSample,
+  MAX_SMOOTH_STEP,
+} from '../support/looperHarness';
+import {
+  createNoiseSource,
+  createSignal,
+  getMaxDifference,
+  getMaxStep,
+  getPeak,
+} from '../support/signals';
 import { BAR_FRAMES, BAR_TICKS, FADE_FRAMES } from '../support/timing';
 
 const ROUND_TRIP_FRAMES = 3000;
@@ -109,4 +119,17 @@ test.each([
   harness.processFrames(1000);
 
   expect(harness.getEvents('takeCancelled')).toMatchObject([{ reason: 'noAudio' }]);
+});
+
+test('a capture that spans a restart of the stream fades in where its input begins', () => {
+  const harness = startPlaybackUntil(BAR_FRAMES / 2, { input: getSmoothToneSample });
+  const stream = harness.soundCard.getStream();
+  harness.soundCard.stopStream();
+  harness.soundCard.startStream(stream);
+  harness.processFrames(BAR_FRAMES);
+
+  harness.captureLoop();
+  harness.processFrames(10_000);
+
+  expect(getMaxStep(harness.readTake()[0])).toBeLessThanOrEqual(MAX_SMOOTH_STEP);
 });
