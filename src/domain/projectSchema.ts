@@ -9,8 +9,9 @@ import {
   PAD_COUNT,
   PALETTE_SIZE,
   PITCH_RANGE_SEMITONES,
-  TRACK_COUNT,
   type Range,
+  TRACK_COUNT,
+  UNIT_RANGE,
 } from './limits';
 import { getStepTicks, QUANTIZE_MODES, SUBDIVISIONS, TIME_SIGNATURES } from './musicalTime';
 import {
@@ -25,7 +26,6 @@ import {
 import { projectNameSchema } from './projectName';
 import { RECORD_SOURCES } from './take';
 
-const UNIT_RANGE: Range = { min: 0, max: 1 };
 const SESSION_SAMPLE_RATES = [44_100, 48_000];
 /** FIT TEMPO scales a layer's tempo, which can take it outside the range of the dial. */
 const LAYER_BPM_RANGE: Range = { min: 0.01, max: 100_000 };
@@ -35,11 +35,17 @@ const TICK_RANGE: Range = { min: -(2 ** 41), max: 2 ** 41 };
 /** The range of `Date`. */
 const TIMESTAMP_RANGE_MS: Range = { min: 0, max: 8.64e15 };
 
-const createNumberSchema = ({ min, max }: Range) => yup.number().min(min).max(max).required();
-const createIndexSchema = (count: number) =>
-  createNumberSchema({ min: 0, max: count - 1 }).integer();
-const createEnumSchema = <Value extends string>(values: readonly Value[]) =>
-  yup.string().oneOf(values).required();
+function createNumberSchema({ min, max }: Range): yup.NumberSchema<number> {
+  return yup.number().min(min).max(max).required();
+}
+
+function createIndexSchema(count: number): yup.NumberSchema<number> {
+  return createNumberSchema({ min: 0, max: count - 1 }).integer();
+}
+
+function createEnumSchema<Value extends string>(values: readonly Value[]): yup.Schema<Value> {
+  return yup.string().oneOf(values).required();
+}
 
 /** IDs become file and directory names. */
 export const idSchema = yup
