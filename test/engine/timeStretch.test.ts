@@ -57,6 +57,14 @@ describe.each([60, 100, 127.1, 240])('from 120 to %d BPM', (toBpm) => {
   });
 });
 
+test('keeps the level of a chord at the seam when hits are 42 ms apart in the output', async () => {
+  const layer = { channels: [addHits(createChord())], bpm: 80 };
+
+  const [loop] = await createFileHarness().mixLayers([layer], 240);
+
+  expect(measureChord(loop).levelErrorDb).toBeLessThan(1);
+});
+
 test('scales the time of an attack that follows a faint start at frame 0', async () => {
   const getLevel = (frame) => (frame < 240 ? 0.02 : Math.exp((240 - frame) / 500));
   const hit = createNoise(1, 24_000).map((sample, frame) => sample * getLevel(frame));
@@ -85,7 +93,7 @@ test('keeps a tone in its own channel', async () => {
   expect(getToneAmplitude(right, 440)).toBeLessThan(1e-4);
 });
 
-test('scales the time of a pitch getGlidePhase that has no attack', async () => {
+test('scales the time of a pitch glide that has no attack', async () => {
   const getGlidePhase = (frame) => 300 * frame + (100 * frame ** 2) / 192_000;
   const rise = createSignal(
     192_000,
