@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { performAccessibilityAction } from '../../test/support/gestures';
-import { Button, ControlHostContext, KEY_COLORS, Selector, Toggle } from '.';
+import { Button, ControlHostContext, KEY_COLORS, Selector, Toggle, Touchable } from '.';
 
 function renderControl(control) {
   const host = { showDisabledReason: jest.fn(), playHapticTick() {} };
@@ -28,9 +28,9 @@ test.each(['release', 'touchDown', 'repeat'])(
   },
 );
 
-test('a screen reader reaches the extra actions of a button', () => {
+test('a screen reader reaches the extra actions of a control', () => {
   const action = { label: 'Clear', onActivate: jest.fn() };
-  renderControl(<Button label="CHOP" actions={[action]} onPress={jest.fn()} />);
+  renderControl(<Touchable label="CHOP" actions={[action]} onPress={jest.fn()} />);
 
   performAccessibilityAction(screen.getByRole('button'), 'Clear');
 

@@ -4,10 +4,10 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Keycap } from './Keycap';
 import { getKeyFinish, KEY_COLORS } from './keyFinishes';
-import { Led, type Light } from './Led';
+import { Led } from './Led';
 import { Text } from './Text';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from './theme';
-import { Touchable, type AccessibleAction } from './Touchable';
+import { Touchable } from './Touchable';
 
 export type ButtonVariant = 'light' | 'dark' | 'accent';
 
@@ -22,16 +22,13 @@ export type ButtonProps = {
   isCompact?: boolean;
   /** Makes it a latching button, which stays down while true unless an LED shows that. */
   isLatched?: boolean;
-  /** Adds an LED, which follows `ledLight` or else `isLatched`. */
+  /** Adds an LED, which follows `isLatched`. */
   ledColor?: string;
-  ledLight?: Light;
   /** When `onPress` fires: `repeat` is on touch-down and then repeatedly while held. */
   trigger?: 'release' | 'touchDown' | 'repeat';
   disabledReason?: string | null;
-  actions?: readonly AccessibleAction[];
   onPress: () => void;
   onPressOut?: () => void;
-  onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
@@ -50,13 +47,11 @@ export function Button(props: ButtonProps): ReactElement {
       accessibilityState={isLatched === undefined ? undefined : { selected: isLatched }}
       accessibilityValue={value === undefined ? undefined : { text: value }}
       disabledReason={disabledReason}
-      actions={props.actions}
       hitSlop={isCompact ? COMPACT_HIT_SLOP : undefined}
       onPress={trigger === 'release' ? onPress : undefined}
       onPressIn={trigger === 'release' ? undefined : onPress}
       onRepeat={trigger === 'repeat' ? onPress : undefined}
       onPressOut={props.onPressOut}
-      onLongPress={props.onLongPress}
       needsOffscreenAlphaCompositing={Boolean(disabledReason)}
       style={[
         styles.button,
@@ -70,7 +65,7 @@ export function Button(props: ButtonProps): ReactElement {
         isLatched={isLatched && !ledColor}
         contentStyle={[styles.content, isCompact && styles.compactContent]}
       >
-        {ledColor && <Led color={ledColor} light={props.ledLight ?? isLatched ?? false} />}
+        {ledColor && <Led color={ledColor} light={isLatched ?? false} />}
         {icon && <Icon name={icon} color={color} />}
         {text ? (
           <Text
