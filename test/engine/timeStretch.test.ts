@@ -93,7 +93,7 @@ test('keeps a tone in its own channel', async () => {
   expect(getToneAmplitude(right, 440)).toBeLessThan(1e-4);
 });
 
-test('scales the time of a pitch getGlidePhase that has no attack', async () => {
+test('scales the time of a pitch glide that has no attack', async () => {
   const getGlidePhase = (frame) => 300 * frame + (100 * frame ** 2) / 192_000;
   const rise = createSignal(
     192_000,
