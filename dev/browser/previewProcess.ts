@@ -36,19 +36,20 @@ export async function startPreviewProcess(): Promise<PreviewProcess> {
   const port = await findFreePreviewPort();
   const url = `http://localhost:${port}`;
   const dataDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'preview-data-'));
-  const { NODE_ENV: _nodeEnvironment, ...environment } = process.env;
   const child = spawn('npm', ['run', 'dev', '--', '--no-dev'], {
     // Its own process group, to which `stop` sends the signal that Ctrl-C would.
     detached: true,
     cwd: PROJECT_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
-      ...environment,
+      ...process.env,
+      // Jest's value, "test", would select Babel's test transforms.
+      NODE_ENV: 'production',
       PORT: String(port),
       PREVIEW_DATA_DIRECTORY: dataDirectory,
       BROWSER: 'none',
       CI: 'true',
-    } as unknown as NodeJS.ProcessEnv,
+    },
   });
   const exit = once(child, 'exit');
   const interruptPreview = (): boolean => process.kill(-Number(child.pid), 'SIGINT');

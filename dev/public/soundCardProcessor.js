@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
-
 const BLOCK_FRAMES = 128;
 
 /**
