@@ -3,7 +3,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 
 import { launchBrowser, openPreviewPage, PHONES, type Phone } from '../browser/previewPage';
 import { startPreviewProcess } from '../browser/previewProcess';
@@ -15,13 +15,26 @@ const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 /** Lets springs and fades come to rest. */
 const ANIMATION_END_DELAY_MS = 700;
 
-async function runScenario(browser: Browser, url: string, name: string, phone: Phone) {
+/** A software renderer can take seconds over one frame, during which no animation starts. */
+async function waitForFrames(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+  });
+}
+
+async function runScenario(
+  browser: Browser,
+  url: string,
+  name: string,
+  phone: Phone,
+): Promise<void> {
   const scenario: Scenario = (await import(path.join(SCENARIO_DIRECTORY, name))).default;
   const directory = path.join(PROJECT_DIRECTORY, 'screenshots', `${phone.width}x${phone.height}`);
   const page = await openPreviewPage(browser, url, { phone, deviceScaleFactor: 2 });
   try {
     await scenario(page, async (stateName) => {
       const filePath = path.join(directory, `${stateName}.png`);
+      await waitForFrames(page);
       await page.waitForTimeout(ANIMATION_END_DELAY_MS);
       await page.screenshot({ path: filePath });
       console.log(path.relative(PROJECT_DIRECTORY, filePath));

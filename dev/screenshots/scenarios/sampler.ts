@@ -6,7 +6,12 @@ import type { Scenario } from '../scenario';
 
 const LONG_FILE_NAME = 'Rooftop session, second take (final mix, mastered).wav';
 
-async function importFile(page: Page, padName: string, name: string, bytes: Uint8Array) {
+async function importFile(
+  page: Page,
+  padName: string,
+  name: string,
+  bytes: Uint8Array,
+): Promise<void> {
   await getButton(page, `Pad ${padName}, empty`).click();
   await chooseFile(getButton(page, 'IMPORT FILE'), name, bytes);
 }
