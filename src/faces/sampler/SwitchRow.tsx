@@ -68,6 +68,7 @@ function SettingButton({ label, setting }: SettingButtonProps): ReactElement {
       isLatched={isOn}
       disabledReason={usePadDisabledReason()}
       onPress={() => editor.toggleSetting(setting)}
+      style={styles.button}
     />
   );
 }
@@ -85,6 +86,7 @@ function RecordButton(): ReactElement {
       isLatched={isRecording}
       disabledReason={hasSounds || isRecording ? null : NO_SOUND_REASON}
       onPress={patternRecorder.toggleRecording}
+      style={styles.button}
     />
   );
 }
@@ -102,6 +104,7 @@ function PatternButton(): ReactElement {
       isLatched={hasPattern && isEnabled}
       disabledReason={hasPattern ? null : 'Press REC and play the pads to make a pattern'}
       onPress={patternRecorder.togglePattern}
+      style={styles.button}
     />
   );
 }
@@ -110,7 +113,8 @@ const styles = StyleSheet.create({
   // The margin clears the keys' sides and the selected pad's outline.
   row: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: 6 },
   bank: { width: '29%' },
-  group: { gap: 4 },
+  group: { minWidth: '31%', gap: 4 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   buttons: { flexDirection: 'row', gap: 4 },
+  button: { flexGrow: 1 },
 });
