@@ -1,8 +1,15 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import {
+  memo,
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useStore } from 'zustand';
 
 import { FaceLayoutContext } from '../controls';
-import type { NavigationState } from '../session/navigation';
+import type { FaceId, NavigationState } from '../session/navigation';
 import { useSession } from '../session/react/hooks';
 import type { BodyLayout } from './bodyLayout';
 import { FACE_IDS, FACE_NAMES } from './faceNames';
@@ -46,12 +53,19 @@ function Box(props: BoxProps): ReactElement {
   );
 }
 
-/** The front face mounts first. The others follow and stay, so that no turn has to mount one. */
+/** The front face mounts first. The others follow one by one and stay, so no turn has to mount one. */
+function useMountedFaceIds(frontFaceId: FaceId): FaceId[] {
+  const [mountedCount, setMountedCount] = useState(0);
+  useEffect(() => {
+    if (mountedCount < FACE_IDS.length) startTransition(() => setMountedCount(mountedCount + 1));
+  }, [mountedCount]);
+  return FACE_IDS.filter((faceId, index) => index < mountedCount || faceId === frontFaceId);
+}
+
 const Faces = memo(function Faces(props: PartProps): ReactElement[] {
   const { faceId: frontFaceId, sideFaceId } = props.navigationState;
-  const areAllMounted = useDeferredValue(true, false);
   useAnnouncement(FACE_NAMES[frontFaceId]);
-  return (areAllMounted ? FACE_IDS : [frontFaceId]).map((faceId) => (
+  return useMountedFaceIds(frontFaceId).map((faceId) => (
     <RotatingFace
       key={faceId}
       faceId={faceId}

@@ -2,7 +2,7 @@ import { memo, use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FocusableContext, HighlightTarget } from '../controls';
+import { FocusableContext } from '../controls';
 import type { FaceId, SideFaceId } from '../session/navigation';
 import { useProject, useSession } from '../session/react/hooks';
 import type { BodyLayout } from './bodyLayout';
@@ -63,9 +63,9 @@ function FaceContent({ faceId, layout }: Omit<FaceProps, 'sideFaceId'>): ReactEl
 const FaceControls = memo(function FaceControls({ faceId }: { faceId: FaceId }): ReactElement {
   const Controls = FACE_COMPONENTS[faceId];
   return (
-    <HighlightTarget name="face" style={styles.controls}>
+    <View style={styles.controls}>
       <Controls />
-    </HighlightTarget>
+    </View>
   );
 });
 

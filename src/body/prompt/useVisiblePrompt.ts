@@ -1,8 +1,9 @@
-import { useStore } from 'zustand';
+import { useMemo } from 'react';
 
 import type { FaceId } from '../../session/navigation';
 import type { PromptState } from '../../session/prompts';
 import { useSession } from '../../session/react/hooks';
+import { useStoresValue } from '../../session/react/useStoresValue';
 
 type OpenPrompt = PromptState['prompts'][number];
 
@@ -11,8 +12,11 @@ export function findVisiblePrompt(state: PromptState, faceId: FaceId): OpenPromp
   return state.prompts.findLast((prompt) => (prompt.faceId ?? faceId) === faceId);
 }
 
+/** Renders only when the selected value changes, and so not on every turn of the box. */
 export function useVisiblePrompt<Value>(select: (prompt: OpenPrompt | undefined) => Value): Value {
   const { prompts, navigation } = useSession();
-  const faceId = useStore(navigation, (state) => state.faceId);
-  return useStore(prompts, (state) => select(findVisiblePrompt(state, faceId)));
+  const stores = useMemo(() => [prompts, navigation], [prompts, navigation]);
+  return useStoresValue(stores, () =>
+    select(findVisiblePrompt(prompts.getState(), navigation.getState().faceId)),
+  );
 }

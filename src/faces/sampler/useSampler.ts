@@ -1,7 +1,8 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 
 import { findPadSource, type Pad, type Project, type SampleSource } from '../../domain/project';
 import { useSession } from '../../session/react/hooks';
+import { useStoresValue } from '../../session/react/useStoresValue';
 import type { ChopPreview } from '../../session/sampler/chopPreview';
 
 export const NO_SOUND_REASON = 'Tap a pad to sample a sound first';
@@ -17,21 +18,11 @@ export function useSamplerValue<Value>(
   getValue: (project: Project, selectedPadIndex: number) => Value,
 ): Value {
   const { projectStore, audioCache, sampler } = useSession();
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const stores = [
-        projectStore,
-        audioCache,
-        sampler.selection,
-        sampler.chopper,
-        sampler.analysis,
-      ];
-      const unsubscribes = stores.map((store) => store.subscribe(listener));
-      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
-    },
+  const stores = useMemo(
+    () => [projectStore, audioCache, sampler.selection, sampler.chopper, sampler.analysis],
     [projectStore, audioCache, sampler],
   );
-  return useSyncExternalStore(subscribe, () =>
+  return useStoresValue(stores, () =>
     getValue(projectStore.getProject(), sampler.selection.getState().padIndex),
   );
 }
