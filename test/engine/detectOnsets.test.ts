@@ -109,6 +109,10 @@ test('drops the quiet hits first as the sensitivity falls', async () => {
   expect(await detectMarkerFrames([samples], 0.08)).toHaveLength(3);
 });
 
+test('marks only the start of steady noise', async () => {
+  expect(await detectMarkerFrames([createNoise(1, 30 * 48_000, 0.5)])).toEqual([0]);
+});
+
 test('finds nothing in silence', async () => {
   expect(await detectMarkerFrames([new Float32Array(FRAME_COUNT)], 1)).toEqual([]);
 });
