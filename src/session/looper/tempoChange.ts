@@ -72,10 +72,10 @@ export async function changeTempoWithLoops(core: SessionCore, bpm: number): Prom
     caption: 'TEMPO',
     title: `${formatBpm(currentBpm)} to ${formatBpm(bpm)} BPM`,
     message:
-      'Keep the loops’ audio and change only the click, or stretch them to the new tempo at the same pitch.',
+      'Stretch the loops to the new tempo at the same pitch, or keep their audio and change only the click.',
     choices: [
-      { label: 'KEEP AUDIO', value: 'keep' },
       { label: 'STRETCH LOOPS', value: 'stretch', isPrimary: true },
+      { label: 'KEEP AUDIO', value: 'keep' },
     ],
   });
   if (projectStore.getProject().id !== projectId) return;
