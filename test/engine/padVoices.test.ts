@@ -200,15 +200,24 @@ describe('in loop mode', () => {
 describe('an audition', () => {
   const REGION = { audioId: 'sample', startSeconds: 0.01, endSeconds: 0.02 };
 
-  test('plays its region unchanged', async () => {
+  test('plays its region unchanged until its last 5 ms', async () => {
     const samples = createNoise(1, 4_800);
     const harness = await createPadHarness(samples);
 
     harness.engine.startAudition(REGION);
     harness.processFrames(1_000);
 
-    const output = harness.getOutput();
-    expect(output.subarray(0, findEndFrame(output))).toEqual(samples.subarray(480, 960));
+    expect(harness.getOutput(0, 240)).toEqual(samples.subarray(480, 720));
+  });
+
+  test('fades out by the end of its region', async () => {
+    const harness = await createPadHarness(createConstant(0.5, 4_800));
+
+    harness.engine.startAudition(REGION);
+    harness.processFrames(1_000);
+
+    expect(getMaxStep(harness.getOutput(240))).toBeLessThan(0.01);
+    expect(findEndFrame(harness.getOutput())).toBeLessThanOrEqual(480);
   });
 
   test('reports its position', async () => {
